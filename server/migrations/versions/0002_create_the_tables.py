@@ -1,0 +1,395 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "exchange_rates",
+        sa.Column("source_currency", sa.Text(), nullable=False),
+        sa.Column("target_currency", sa.Text(), nullable=False),
+        sa.Column("rate", sa.Numeric(), nullable=False),
+        sa.Column("rate_date", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "source_currency", "target_currency", name=op.f("pk_exchange_rates")
+        ),
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("colourway", sa.Text(), nullable=False),
+        sa.Column("style_code", sa.Text(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum("sneakers", "clothing", name="category", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "gender",
+            sa.Enum("men", "women", "kids", name="gender", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("size_chart_id", sa.Text(), nullable=False),
+        sa.Column("image_url", sa.Text(), nullable=True),
+        sa.Column("release_date", sa.Date(), nullable=True),
+        sa.Column(
+            "corrected_fields", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("merged_into_id", sa.Uuid(), nullable=True),
+        sa.Column("shop_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "model_key",
+            sa.Text(),
+            sa.Computed("build_model_key(model)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed("build_search_vector(brand, model, colourway, style_code)", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["merged_into_id"], ["products.id"], name=op.f("fk_products_merged_into_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_brand_model_key_gender_shop_count"),
+        "products",
+        ["brand", "model_key", "gender", "shop_count"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_release_date"),
+        "products",
+        ["release_date"],
+        unique=False,
+        postgresql_where=sa.text("release_date IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_search_vector"),
+        "products",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        op.f("ix_products_shop_count_id"), "products", ["shop_count", "id"], unique=False
+    )
+    op.create_table(
+        "search_terms",
+        sa.Column("term", sa.Text(collation="C"), nullable=False),
+        sa.PrimaryKeyConstraint("term", name=op.f("pk_search_terms")),
+    )
+    op.create_table(
+        "shops",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "size_system",
+            sa.Enum("EU", "US", "UK", name="sizesystem", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "feed_format",
+            sa.Enum(
+                "google", "awin", "shopify", "csv", name="feedformat", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("feed_url", sa.Text(), nullable=True),
+        sa.Column("site_url", sa.Text(), nullable=True),
+        sa.Column("locale", sa.Text(), nullable=True),
+        sa.Column("encoding", sa.Text(), nullable=True),
+        sa.Column(
+            "columns", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("poll_interval_minutes", sa.Integer(), nullable=False),
+        sa.Column("stale_after_hours", sa.Integer(), nullable=False),
+        sa.Column("last_success_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fresh_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shops")),
+        sa.UniqueConstraint("slug", name=op.f("uq_shops_slug")),
+    )
+    op.create_table(
+        "size_chart_rows",
+        sa.Column("chart_id", sa.Text(), nullable=False),
+        sa.Column("size_key", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("is_clothing", sa.Boolean(), nullable=False),
+        sa.Column("eu", sa.Text(), nullable=False),
+        sa.Column("us", sa.Text(), nullable=False),
+        sa.Column("uk", sa.Text(), nullable=False),
+        sa.Column("cm", sa.Text(), nullable=True),
+        sa.Column("is_bundled", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("chart_id", "size_key", name=op.f("pk_size_chart_rows")),
+    )
+    op.create_table(
+        "unmatched_barcodes",
+        sa.Column("code", sa.Text(collation="C"), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_unmatched_barcodes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_id_hash", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("sneakers", "clothing", name="category", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "interest",
+            sa.Enum("deals", "releases", "restocks", name="interest", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("brands", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "size_system",
+            sa.Enum("EU", "US", "UK", name="sizesystem", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("size", sa.Text(), nullable=True),
+        sa.Column(
+            "size_gender",
+            sa.Enum("men", "women", "kids", name="gender", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("clothing_size", sa.Text(), nullable=True),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("quiet_hours", sa.Boolean(), nullable=False),
+        sa.Column("daily_offers_notif", sa.Boolean(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("push", "email", name="channel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("device_id_hash", name=op.f("uq_users_device_id_hash")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "barcodes",
+        sa.Column("code", sa.Text(collation="C"), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("size_key", sa.Text(), nullable=False),
+        sa.Column("shop_id", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_barcodes_product_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_barcodes_shop_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_barcodes")),
+    )
+    op.create_index(op.f("ix_barcodes_product_id"), "barcodes", ["product_id"], unique=False)
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "delivery_costs",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_offers_product_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_offers_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+        sa.UniqueConstraint("product_id", "shop_id", name=op.f("uq_offers_product_id_shop_id")),
+    )
+    op.create_index(op.f("ix_offers_shop_id"), "offers", ["shop_id"], unique=False)
+    op.create_table(
+        "product_style_codes",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_product_style_codes_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("code", "brand", name=op.f("pk_product_style_codes")),
+    )
+    op.create_index(
+        op.f("ix_product_style_codes_product_id"),
+        "product_style_codes",
+        ["product_id"],
+        unique=False,
+    )
+    op.create_table(
+        "push_registrations",
+        sa.Column("device_id_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_push_registrations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_id_hash", name=op.f("pk_push_registrations")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_registrations_token")),
+    )
+    op.create_index(
+        op.f("ix_push_registrations_user_id"), "push_registrations", ["user_id"], unique=False
+    )
+    op.create_table(
+        "shop_destinations",
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("shop_id", sa.Integer(), nullable=False),
+        sa.Column("display_currency", sa.Text(), nullable=False),
+        sa.Column("delivery_cents", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_shop_destinations_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("country", "shop_id", name=op.f("pk_shop_destinations")),
+    )
+    op.create_table(
+        "offer_size_changes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("batch_id", sa.BigInteger(), nullable=False),
+        sa.Column("offer_id", sa.BigInteger(), nullable=False),
+        sa.Column("size_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "in_stock", "low", "sold_out", name="stockstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("previous_price_cents", sa.Integer(), nullable=True),
+        sa.Column(
+            "previous_status",
+            sa.Enum(
+                "in_stock", "low", "sold_out", name="stockstatus", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["offer_id"],
+            ["offers.id"],
+            name=op.f("fk_offer_size_changes_offer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offer_size_changes")),
+    )
+    op.create_index(
+        op.f("ix_offer_size_changes_batch_id"), "offer_size_changes", ["batch_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_offer_size_changes_offer_id_size_key_id"),
+        "offer_size_changes",
+        ["offer_id", "size_key", "id"],
+        unique=False,
+        postgresql_include=["changed_at", "price_cents", "status"],
+    )
+    op.create_table(
+        "offer_sizes",
+        sa.Column("offer_id", sa.BigInteger(), nullable=False),
+        sa.Column("size_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "in_stock", "low", "sold_out", name="stockstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_preorder", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("source_size_label", sa.Text(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column(
+            "is_available",
+            sa.Boolean(),
+            sa.Computed("status::text <> 'sold_out'::text AND NOT is_hidden", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["offer_id"], ["offers.id"], name=op.f("fk_offer_sizes_offer_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("offer_id", "size_key", name=op.f("pk_offer_sizes")),
+    )
+    op.create_index(
+        op.f("ix_offer_sizes_offer_id_price_cents_size_key"),
+        "offer_sizes",
+        ["offer_id", "price_cents", "size_key"],
+        unique=False,
+        postgresql_where=sa.text("is_available"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_offer_sizes_offer_id_price_cents_size_key"),
+        table_name="offer_sizes",
+        postgresql_where=sa.text("is_available"),
+    )
+    op.drop_table("offer_sizes")
+    op.drop_index(
+        op.f("ix_offer_size_changes_offer_id_size_key_id"),
+        table_name="offer_size_changes",
+        postgresql_include=["changed_at", "price_cents", "status"],
+    )
+    op.drop_index(op.f("ix_offer_size_changes_batch_id"), table_name="offer_size_changes")
+    op.drop_table("offer_size_changes")
+    op.drop_table("shop_destinations")
+    op.drop_index(op.f("ix_push_registrations_user_id"), table_name="push_registrations")
+    op.drop_table("push_registrations")
+    op.drop_index(op.f("ix_product_style_codes_product_id"), table_name="product_style_codes")
+    op.drop_table("product_style_codes")
+    op.drop_index(op.f("ix_offers_shop_id"), table_name="offers")
+    op.drop_table("offers")
+    op.drop_index(op.f("ix_barcodes_product_id"), table_name="barcodes")
+    op.drop_table("barcodes")
+    op.drop_table("users")
+    op.drop_table("unmatched_barcodes")
+    op.drop_table("size_chart_rows")
+    op.drop_table("shops")
+    op.drop_table("search_terms")
+    op.drop_index(op.f("ix_products_shop_count_id"), table_name="products")
+    op.drop_index(
+        op.f("ix_products_search_vector"),
+        table_name="products",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(
+        op.f("ix_products_release_date"),
+        table_name="products",
+        postgresql_where=sa.text("release_date IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_products_brand_model_key_gender_shop_count"), table_name="products")
+    op.drop_table("products")
+    op.drop_table("exchange_rates")
