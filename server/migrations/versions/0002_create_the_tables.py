@@ -205,6 +205,86 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_barcodes_product_id"), "barcodes", ["product_id"], unique=False)
     op.create_table(
+        "feed_listings",
+        sa.Column("shop_id", sa.Integer(), nullable=False),
+        sa.Column("listing_key", sa.BigInteger(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("colourway", sa.Text(), nullable=False),
+        sa.Column("style_code", sa.Text(), nullable=True),
+        sa.Column(
+            "gender",
+            sa.Enum("men", "women", "kids", name="gender", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum("sneakers", "clothing", name="category", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("image_url", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_feed_listings_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_feed_listings_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("shop_id", "listing_key", name=op.f("pk_feed_listings")),
+    )
+    op.create_index(
+        op.f("ix_feed_listings_product_id"), "feed_listings", ["product_id"], unique=False
+    )
+    op.create_table(
+        "feed_runs",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("shop_id", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "succeeded",
+                "not_modified",
+                "refused",
+                "failed",
+                name="runstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column("accepted_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_count", sa.Integer(), nullable=False),
+        sa.Column("quarantined_count", sa.Integer(), nullable=False),
+        sa.Column("changed_count", sa.Integer(), nullable=False),
+        sa.Column("issue_counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("issues", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_feed_runs_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feed_runs")),
+    )
+    op.create_index(op.f("ix_feed_runs_shop_id_id"), "feed_runs", ["shop_id", "id"], unique=False)
+    op.create_index(op.f("ix_feed_runs_started_at"), "feed_runs", ["started_at"], unique=False)
+    op.create_table(
+        "feed_states",
+        sa.Column("shop_id", sa.Integer(), nullable=False),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("accepted_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("etag", sa.Text(), nullable=True),
+        sa.Column("last_modified", sa.Text(), nullable=True),
+        sa.Column("validators_expire_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_feed_states_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_feed_states")),
+    )
+    op.create_table(
         "offers",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
@@ -263,6 +343,44 @@ def upgrade() -> None:
         op.f("ix_push_registrations_user_id"), "push_registrations", ["user_id"], unique=False
     )
     op.create_table(
+        "quarantined_prices",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("shop_id", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("size_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("reference_price_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "in_stock", "low", "sold_out", name="stockstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_preorder", sa.Boolean(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("detected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_quarantined_prices_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"],
+            ["shops.id"],
+            name=op.f("fk_quarantined_prices_shop_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quarantined_prices")),
+        sa.UniqueConstraint(
+            "shop_id",
+            "product_id",
+            "size_key",
+            name=op.f("uq_quarantined_prices_shop_id_product_id_size_key"),
+        ),
+    )
+    op.create_table(
         "shop_destinations",
         sa.Column("country", sa.Text(), nullable=False),
         sa.Column("shop_id", sa.Integer(), nullable=False),
@@ -272,6 +390,17 @@ def upgrade() -> None:
             ["shop_id"], ["shops.id"], name=op.f("fk_shop_destinations_shop_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("country", "shop_id", name=op.f("pk_shop_destinations")),
+    )
+    op.create_table(
+        "assumed_sizes",
+        sa.Column("offer_id", sa.BigInteger(), nullable=False),
+        sa.Column("size_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("size_label", sa.Text(), nullable=False),
+        sa.Column("barcode", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["offer_id"], ["offers.id"], name=op.f("fk_assumed_sizes_offer_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("offer_id", "size_key", name=op.f("pk_assumed_sizes")),
     )
     op.create_table(
         "offer_size_changes",
@@ -364,13 +493,21 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_offer_size_changes_batch_id"), table_name="offer_size_changes")
     op.drop_table("offer_size_changes")
+    op.drop_table("assumed_sizes")
     op.drop_table("shop_destinations")
+    op.drop_table("quarantined_prices")
     op.drop_index(op.f("ix_push_registrations_user_id"), table_name="push_registrations")
     op.drop_table("push_registrations")
     op.drop_index(op.f("ix_product_style_codes_product_id"), table_name="product_style_codes")
     op.drop_table("product_style_codes")
     op.drop_index(op.f("ix_offers_shop_id"), table_name="offers")
     op.drop_table("offers")
+    op.drop_table("feed_states")
+    op.drop_index(op.f("ix_feed_runs_started_at"), table_name="feed_runs")
+    op.drop_index(op.f("ix_feed_runs_shop_id_id"), table_name="feed_runs")
+    op.drop_table("feed_runs")
+    op.drop_index(op.f("ix_feed_listings_product_id"), table_name="feed_listings")
+    op.drop_table("feed_listings")
     op.drop_index(op.f("ix_barcodes_product_id"), table_name="barcodes")
     op.drop_table("barcodes")
     op.drop_table("users")
