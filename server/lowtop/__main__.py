@@ -1,0 +1,3 @@
+from lowtop.cli import main
+
+main()

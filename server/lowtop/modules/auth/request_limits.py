@@ -1,0 +1,5 @@
+from fastapi import FastAPI
+
+
+def add_request_limits(app: FastAPI) -> None:
+    pass

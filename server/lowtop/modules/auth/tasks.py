@@ -1,0 +1,3 @@
+from lowtop.shared.tasks import Task
+
+TASKS: list[Task] = []

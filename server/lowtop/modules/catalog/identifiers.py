@@ -1,0 +1,21 @@
+"""Canonical forms of barcodes and style codes."""
+
+import re
+
+BARCODE_LENGTH = 14
+BARCODE_PATTERN = re.compile(r"[0-9]{12,14}")
+STYLE_CODE_SEPARATORS = re.compile(r"[\s._\-‐-―−]+")
+
+
+def normalize_barcode(text: str) -> str | None:
+    """Return the GTIN-14 of a UPC-A, EAN-13 or GTIN-14, or None when `text` is not a valid one."""
+    if not BARCODE_PATTERN.fullmatch(text):
+        return None
+    code = text.zfill(BARCODE_LENGTH)
+    weighted_sum = 3 * sum(map(int, code[::2])) + sum(map(int, code[1::2]))
+    # An all-zero code has a valid check digit, but feeds write it for "none".
+    return code if weighted_sum and weighted_sum % 10 == 0 else None
+
+
+def normalize_style_code(text: str) -> str:
+    return STYLE_CODE_SEPARATORS.sub("", text).upper()

@@ -1,0 +1,6 @@
+from lowtop.shared.schemas import ApiModel
+
+
+class ShopSummary(ApiModel):
+    slug: str
+    name: str
