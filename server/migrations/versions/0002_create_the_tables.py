@@ -69,6 +69,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_products_brand_sample",
+        "products",
+        [sa.literal_column("lower(brand)"), "category", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_products_release_date"),
         "products",
         ["release_date"],
@@ -381,6 +387,29 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "recommendation_stacks",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("choices_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_recommendation_stacks_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recommendation_stacks")),
+        sa.UniqueConstraint(
+            "user_id", "local_date", name=op.f("uq_recommendation_stacks_user_id_local_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_recommendation_stacks_local_date"),
+        "recommendation_stacks",
+        ["local_date"],
+        unique=False,
+    )
+    op.create_table(
         "shop_destinations",
         sa.Column("country", sa.Text(), nullable=False),
         sa.Column("shop_id", sa.Integer(), nullable=False),
@@ -443,6 +472,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["changed_at", "price_cents", "status"],
     )
+    op.create_index(
+        "ix_offer_size_changes_restocks",
+        "offer_size_changes",
+        ["changed_at"],
+        unique=False,
+        postgresql_where=sa.text("previous_status::text = 'sold_out'::text"),
+    )
     op.create_table(
         "offer_sizes",
         sa.Column("offer_id", sa.BigInteger(), nullable=False),
@@ -477,15 +513,74 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("is_available"),
     )
+    op.create_table(
+        "recommendation_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("stack_id", sa.BigInteger(), nullable=False),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("shop_price_cents", sa.Integer(), nullable=False),
+        sa.Column("shop_currency", sa.Text(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "price_drop",
+                "release",
+                "restock",
+                "liked_brand",
+                "followed_brand",
+                name="reason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reaction",
+            sa.Enum(
+                "none", "like", "pass", "opened", name="reaction", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_recommendation_cards_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stack_id"],
+            ["recommendation_stacks.id"],
+            name=op.f("fk_recommendation_cards_stack_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recommendation_cards")),
+        sa.UniqueConstraint(
+            "stack_id", "position", name=op.f("uq_recommendation_cards_stack_id_position")
+        ),
+    )
+    op.create_index(
+        op.f("ix_recommendation_cards_product_id"),
+        "recommendation_cards",
+        ["product_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_recommendation_cards_product_id"), table_name="recommendation_cards")
+    op.drop_table("recommendation_cards")
     op.drop_index(
         op.f("ix_offer_sizes_offer_id_price_cents_size_key"),
         table_name="offer_sizes",
         postgresql_where=sa.text("is_available"),
     )
     op.drop_table("offer_sizes")
+    op.drop_index(
+        "ix_offer_size_changes_restocks",
+        table_name="offer_size_changes",
+        postgresql_where=sa.text("previous_status::text = 'sold_out'::text"),
+    )
     op.drop_index(
         op.f("ix_offer_size_changes_offer_id_size_key_id"),
         table_name="offer_size_changes",
@@ -495,6 +590,8 @@ def downgrade() -> None:
     op.drop_table("offer_size_changes")
     op.drop_table("assumed_sizes")
     op.drop_table("shop_destinations")
+    op.drop_index(op.f("ix_recommendation_stacks_local_date"), table_name="recommendation_stacks")
+    op.drop_table("recommendation_stacks")
     op.drop_table("quarantined_prices")
     op.drop_index(op.f("ix_push_registrations_user_id"), table_name="push_registrations")
     op.drop_table("push_registrations")
@@ -527,6 +624,7 @@ def downgrade() -> None:
         table_name="products",
         postgresql_where=sa.text("release_date IS NOT NULL"),
     )
+    op.drop_index("ix_products_brand_sample", table_name="products")
     op.drop_index(op.f("ix_products_brand_model_key_gender_shop_count"), table_name="products")
     op.drop_table("products")
     op.drop_table("exchange_rates")
