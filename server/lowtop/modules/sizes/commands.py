@@ -6,12 +6,10 @@ import typer
 from lowtop.modules.sizes.service import import_chart_file
 from lowtop.shared.tasks import open_task_context
 
-commands = typer.Typer()
-size_commands = typer.Typer(help="Manage size charts.", no_args_is_help=True)
-commands.add_typer(size_commands, name="sizes")
+commands = typer.Typer(help="Manage size charts.", no_args_is_help=True)
 
 
-@size_commands.command("import")
+@commands.command("import")
 def import_sizes(
     file: Path,
     should_replace: Annotated[

@@ -39,8 +39,9 @@ async def get_requested_size(
 async def get_charts(connection: HTTPConnection) -> SizeCharts:
     """Use no session unless the cache has expired, so that any kind of route can depend on this."""
     context = get_context(connection)
-    charts = get_cached_charts(context.read_engine.url)
-    return charts or await run_in_threadpool(_load_charts, context)
+    if (charts := get_cached_charts(context.read_engine.url)) is not None:
+        return charts
+    return await run_in_threadpool(_load_charts, context)
 
 
 def _load_charts(context: AppContext) -> SizeCharts:

@@ -148,7 +148,35 @@ def test_every_brand_row_round_trips_or_is_reported_as_ambiguous(
             assert keys == [other.key for other in chart.rows if other.get_value(system) == value]
 
 
-LABEL_FRAGMENTS = ["EU", "US", "UK", "M", "W", "Y", "C", "cm", "XL", "kids", "0", "1", "2", "3", "6", "9", "42", ".5", ",33", "2/3", "½", "/", "-", "(", ")", "x", "٤"]
+LABEL_FRAGMENTS = [
+    "EU",
+    "US",
+    "UK",
+    "M",
+    "W",
+    "Y",
+    "C",
+    "cm",
+    "XL",
+    "kids",
+    "0",
+    "1",
+    "2",
+    "3",
+    "6",
+    "9",
+    "42",
+    ".5",
+    ",33",
+    "2/3",
+    "½",
+    "/",
+    "-",
+    "(",
+    ")",
+    "x",
+    "٤",
+]
 
 
 @settings(max_examples=500, derandomize=True, deadline=None)
