@@ -421,17 +421,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("country", "shop_id", name=op.f("pk_shop_destinations")),
     )
     op.create_table(
-        "assumed_sizes",
-        sa.Column("offer_id", sa.BigInteger(), nullable=False),
-        sa.Column("size_key", sa.Text(collation="C"), nullable=False),
-        sa.Column("size_label", sa.Text(), nullable=False),
-        sa.Column("barcode", sa.Text(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["offer_id"], ["offers.id"], name=op.f("fk_assumed_sizes_offer_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("offer_id", "size_key", name=op.f("pk_assumed_sizes")),
-    )
-    op.create_table(
         "offer_size_changes",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("batch_id", sa.BigInteger(), nullable=False),
@@ -588,7 +577,6 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_offer_size_changes_batch_id"), table_name="offer_size_changes")
     op.drop_table("offer_size_changes")
-    op.drop_table("assumed_sizes")
     op.drop_table("shop_destinations")
     op.drop_index(op.f("ix_recommendation_stacks_local_date"), table_name="recommendation_stacks")
     op.drop_table("recommendation_stacks")
