@@ -1,0 +1,96 @@
+"""Resolves the spellings of a brand to one name."""
+
+import re
+import string
+from functools import lru_cache
+
+from lowtop.modules.ingest.parsing.text import build_text_key, split_words
+
+# A value that starts with a name or an alias, such as `adidas Originals`, is that brand.
+_ALIASES_BY_BRAND: dict[str, tuple[str, ...]] = {
+    "Jordan": ("Air Jordan", "Nike Jordan", "Nike Air Jordan"),
+    "Nike": ("NikeLab",),
+    "adidas": (),
+    "New Balance": ("NewBalance", "NB"),
+    "ASICS": ("AsicsTiger",),
+    "Puma": (),
+    "Vans": ("Vault by Vans", "OTW by Vans"),
+    "Converse": (),
+    "Reebok": (),
+    "Salomon": (),
+    "Saucony": (),
+    "Hoka": ("HokaOneOne",),
+    "On": ("On Running", "On Cloud"),
+    "Mizuno": (),
+    "Veja": (),
+    "Diadora": (),
+    "Karhu": (),
+    "Autry": (),
+    "Under Armour": ("UnderArmour", "Under Armor"),
+    "Onitsuka Tiger": (),
+    "Dr. Martens": ("Doc Martens",),
+    "The North Face": ("North Face", "TNF"),
+    "Carhartt WIP": ("Carhartt Work in Progress",),
+    "Stüssy": (),
+    "Levi's": ("Levi Strauss",),
+}
+_CLOTHING_BRANDS = frozenset(["The North Face", "Carhartt WIP", "Stüssy", "Levi's"])
+# These are also ordinary words or initials: they count only as the whole value.
+_EXACT_ONLY_NAMES = frozenset(["on", "nb", "tnf"])
+_NO_BRAND_KEYS = frozenset(["", "unbranded", "nobrand", "generic", "other", "default"])
+_JORDAN_MODEL = re.compile(r"\bair jordan\b|\bjordan \d|^(nike )?(wmns )?jordan\b", re.IGNORECASE)
+
+_BRAND_BY_NAME = {
+    " ".join(split_words(name)): brand
+    for brand, aliases in _ALIASES_BY_BRAND.items()
+    for name in (brand, *aliases)
+}
+_KNOWN_NAME = re.compile(
+    rf"\b({'|'.join(sorted(_BRAND_BY_NAME.keys() - _EXACT_ONLY_NAMES, key=len, reverse=True))})\b"
+    r"|^(on)(?= (?:cloud|the roger))"
+)
+
+
+def resolve_brand(value: str, title: str, shop_name: str) -> str:
+    """Return the canonical brand of a row, or the empty string if it has none.
+
+    If `value` is empty or names the shop itself, a known brand in `title` takes precedence.
+    """
+    brand = _find_known_brand(value)
+    key = build_text_key(value)
+    if not brand and (key in _NO_BRAND_KEYS or _is_shop_name(value, shop_name)):
+        match = _KNOWN_NAME.search(" ".join(split_words(title)))
+        brand = _BRAND_BY_NAME[match[1] or match[2]] if match else ""
+    if brand == "Nike" and _JORDAN_MODEL.search(title):
+        return "Jordan"
+    if brand or key in _NO_BRAND_KEYS:
+        return brand
+    return string.capwords(value) if value.isupper() and len(key) > 4 else value
+
+
+def is_sneaker_brand(brand: str) -> bool:
+    return brand in _ALIASES_BY_BRAND and brand not in _CLOTHING_BRANDS
+
+
+@lru_cache(maxsize=4096)
+def get_brand_key(brand: str) -> str:
+    """Return the namespace of the brand's style codes. Jordan shares Nike's."""
+    return "nike" if brand == "Jordan" else build_text_key(brand)
+
+
+def get_brand_names(brand: str) -> tuple[str, ...]:
+    """Return the spellings by which a title can name `brand`."""
+    if brand == "Jordan":
+        return ("Nike",)
+    return (brand, *(name for name in _ALIASES_BY_BRAND.get(brand, ()) if name != "On Cloud"))
+
+
+def _find_known_brand(value: str) -> str:
+    name = " ".join(split_words(value))
+    match = _KNOWN_NAME.match(name)
+    return _BRAND_BY_NAME.get(match[1] or match[2] if match else name, "")
+
+
+def _is_shop_name(value: str, shop_name: str) -> bool:
+    """Whether one name starts with the other, as `Kith` and `Kith Europe` do."""
+    return all(a == b for a, b in zip(split_words(value), split_words(shop_name), strict=False))

@@ -1,0 +1,59 @@
+"""Classifies a row as sneakers, clothing, or outside the catalogue's scope."""
+
+import re
+from functools import lru_cache
+
+from lowtop.modules.catalog.models import Category
+from lowtop.modules.ingest.parsing.brands import is_sneaker_brand
+from lowtop.modules.ingest.parsing.text import split_words
+
+# Numbers are ids in Google's product taxonomy. A trailing `s` or `es` is ignored.
+_WORDS_BY_CATEGORY = {
+    Category.SNEAKERS: "187 sneaker shoe trainer footwear boot sandal slide slipper loafer mule "
+    "clog espadrille espadrilla wedge zapatilla zapato calzado schuh schuhe laufschuhe chaussure "
+    "basket scarpe",
+    Category.CLOTHING: "1604 173 203 204 207 209 211 212 213 1581 1594 1831 2271 5322 5598 "
+    "clothing clothes apparel outerwear activewear underwear swimwear knitwear headwear tee shirt "
+    "tshirt top polo jersey hoodie hoody sweatshirt sweater crewneck jumper pullover cardigan "
+    "turtleneck fleece jacket coat parka blazer anorak windbreaker puffer gilet vest pant "
+    "sweatpant trackpant trouser jean chino jogger legging tight shorts skirt dress tracksuit "
+    "bottoms bra boxer sock cap hat beanie ropa camiseta sudadera chaqueta pantalon bekleidung "
+    "jacke hose vetement veste abbigliamento",
+    None: "accessory accessories bag handbag backpack tote luggage wallet belt scarf scarves "
+    "shawl sunglasses eyewear jewelry jewellery watch keychain laces shoelace insole care cleaner "
+    "giftcard card book toy blanket furniture electronics fragrance ball bottle accesorios bolso "
+    "mochila tasche",
+}
+_CATEGORY_BY_WORD = {
+    word + suffix: category
+    for category, words in _WORDS_BY_CATEGORY.items()
+    for word in words.split()
+    for suffix in ("", "s", "es")
+}
+_SNEAKER_PHRASE = re.compile(r"\b(?:high|hi|mid|low|lo) tops?\b")
+_COLOURWAY_START = re.compile(r" [-–|] | ['\"“‘](?!\d)")
+_TAXONOMY_ROOT = re.compile(r"^(?:apparel|clothing|bekleidung)(?: and)? access[a-z]+")
+
+
+def parse_category(
+    title: str, brand: str, product_type: str, category: str, tags: str, *, has_letter_size: bool
+) -> Category | None:
+    """Return the row's category, or None for a product that is neither footwear nor clothing."""
+    name = _COLOURWAY_START.split(title)[0]
+    for text in (product_type, category, name, tags):
+        if categories := _find_categories(text):
+            return categories[-1]
+    if has_letter_size:
+        return Category.CLOTHING
+    return Category.SNEAKERS if is_sneaker_brand(brand) or not (product_type or category) else None
+
+
+@lru_cache(maxsize=4096)
+def _find_categories(text: str) -> tuple[Category | None, ...]:
+    """Return the category of each known word. The last is the head noun or the deepest level."""
+    phrase = _SNEAKER_PHRASE.sub("sneaker", _TAXONOMY_ROOT.sub("", " ".join(split_words(text))))
+    return tuple(
+        _CATEGORY_BY_WORD[word]
+        for word in phrase.split()
+        if word in _CATEGORY_BY_WORD and (not word.isdigit() or word == phrase)
+    )

@@ -1,0 +1,107 @@
+"""Extracts manufacturers' style codes from the identifiers and titles that shops publish."""
+
+import re
+from collections.abc import Iterable
+from typing import NamedTuple
+
+from lowtop.modules.catalog.identifiers import normalize_style_code
+from lowtop.modules.ingest.parsing.brands import get_brand_key
+
+MAX_STYLE_CODE_LENGTH = 40
+MAX_STYLE_CODE_COUNT = 4
+
+_SEPARATOR = r"[-_. ]?"
+# Shapes collide between brands, so a shape is only tried for its own brand. The groups of a match
+# are joined with a hyphen.
+_SHAPES = {
+    "nike": rf"([A-Z]{{2}}\d{{4}}|\d{{6}}){_SEPARATOR}(\d{{3}})",
+    "adidas": r"([A-Z]{2}\d{4}|[A-Z]\d{5})",
+    "asics": rf"(\d{{4}}[A-Z]\d{{3}}){_SEPARATOR}(\d{{3}})",
+    "puma": rf"(\d{{6}}){_SEPARATOR}(\d{{2}})",
+    "vans": r"(VN0[A-Z0-9]{8})1?",
+    "newbalance": r"((?:BB|C[MTW]|G[CSR]|PC|[MWU](?:RL|[A-Z])?)\d{3,4}(?!V\d)[A-Z][A-Z0-9]{1,3})",
+    "converse": r"((?:[AM]\d{4,5}|\d{6})C)",
+    "reebok": r"(100\d{6}|[A-Z]{2}\d{4})",
+    "salomon": r"(L\d{8})",
+    "saucony": rf"(S\d{{5}}){_SEPARATOR}(\d{{1,3}})",
+    "hoka": rf"(\d{{7}}){_SEPARATOR}([A-Z]{{3,5}})",
+    "on": r"(3[MWU][A-Z]\d{8})",
+}
+# As in `jbfd2596-400`. An id such as `SKU12345` is not a prefix and the adidas code `U12345`.
+_OPTIONAL_SHOP_PREFIX = r"(?:(?!SKU|ART|REF|ITEM)[A-Z]{2,4}?)??"
+_PATTERNS = {
+    brand_key: re.compile(rf"(?<![A-Z0-9]){_OPTIONAL_SHOP_PREFIX}{shape}(?![A-Z0-9])")
+    for brand_key, shape in _SHAPES.items()
+}
+# Season names and dates in tags can have the shape of a code.
+_SEASON_OR_NUMBER = re.compile(r"\b(?:(?:SS|FW|AW|HO|SP|SU|FA)20\d\d|\d{8,})\b")
+_SCIENTIFIC_NOTATION = re.compile(r"\d[.,]\d+E\+?\d+")
+_SIZE_LEAD_IN = re.compile(
+    r"(?:[\s,|/(_–-]+(?:size|sz|talla|taille|größe|gr|eur?|us|uk)\b[.:]?){0,2}[\s,|/(_–-]*$",
+    re.IGNORECASE,
+)
+
+
+class StyleCodes(NamedTuple):
+    """`is_verified` means that the codes have the brand's own shape, so they name a colourway."""
+
+    codes: tuple[str, ...] = ()
+    is_verified: bool = False
+
+
+def parse_style_codes(brand: str, value: str, other_texts: Iterable[str] = ()) -> StyleCodes:
+    """Return the codes in the style code field `value`, else the code in one of `other_texts`."""
+    brand_key = get_brand_key(brand)
+    code = value.upper()
+    compact_code = normalize_style_code(code)
+    if codes := _find_shaped_codes(brand_key, code) or _find_shaped_codes(brand_key, compact_code):
+        # A bare number of the right length can still be the shop's internal id.
+        return StyleCodes(codes[:MAX_STYLE_CODE_COUNT], is_verified=not code.isdigit())
+    for text in other_texts:
+        codes = _find_shaped_codes(brand_key, _SEASON_OR_NUMBER.sub(" ", text.upper()))
+        # Several codes in tags or a title belong to related products.
+        if len(codes) == 1:
+            return StyleCodes(codes, is_verified=True)
+    return StyleCodes((code,)) if _is_plausible_code(code) else StyleCodes()
+
+
+def remove_style_codes(title: str, codes: Iterable[str]) -> str:
+    """Remove `codes` from `title`, in any case and with any separator."""
+    for code in codes:
+        if code[:2].lower() in title.lower():
+            pattern = _SEPARATOR.join(map(re.escape, re.split(r"[-_. ]", code)))
+            title = re.sub(rf"[(\[]?(?<!\w){pattern}(?!\w)[)\]]?", " ", title, flags=re.I)
+    return title
+
+
+def remove_size_suffix(value: str, size: str, *, is_title: bool = False) -> str:
+    """Remove the row's `size` from the end of a style code or title, so that sizes share it.
+
+    In a title the size must follow punctuation or a word such as `Size`: `Kayano 14` in size 14
+    keeps its number.
+    """
+    text = value.rstrip(") ")
+    suffix = text[-len(size) :]
+    if not size or suffix.replace(",", ".").upper() != size.replace(",", ".").upper():
+        return value
+    head = text[: -len(size)][-200:]
+    lead_in = _SIZE_LEAD_IN.search(head)
+    if lead_in is None or not (lead_in[0].strip() if is_title else lead_in[0]):
+        return value
+    return text[: len(text) - len(size) - len(lead_in[0])]
+
+
+def _find_shaped_codes(brand_key: str, text: str) -> tuple[str, ...]:
+    pattern = _PATTERNS.get(brand_key)
+    matches = pattern.finditer(text) if pattern else ()
+    return tuple(dict.fromkeys("-".join(match.groups()) for match in matches))
+
+
+def _is_plausible_code(code: str) -> bool:
+    """A bare number is a shop's internal id, which differs per size and collides between shops."""
+    return (
+        4 <= len(code) <= MAX_STYLE_CODE_LENGTH
+        and not code.isdigit()
+        and any(character in "123456789" for character in code)
+        and not _SCIENTIFIC_NOTATION.fullmatch(code)
+    )

@@ -1,0 +1,39 @@
+"""Normalisation of free text and links from a feed."""
+
+import html
+import re
+import unicodedata
+
+from lowtop.modules.ingest import limits
+
+_UNPRINTABLE = re.compile("[\x00-\x1f\x7f-\x9f\u200b-\u200f\u202a-\u202e\ufeff\ud800-\udfff®™]")
+_NULL_VALUES = frozenset(["n/a", "#n/a", "na", "null", "none", "nan", "-", "unknown", "undefined"])
+_HTTP_URL = re.compile(r"https?://[\w\[][^\s/?#]*(?:[/?#].*)?", re.IGNORECASE)
+
+
+def clean_text(value: str) -> str:
+    """Decode HTML entities and collapse whitespace. A null marker such as `N/A` becomes empty."""
+    text = _UNPRINTABLE.sub(" ", html.unescape(value[: limits.MAX_TEXT_LENGTH]))
+    text = " ".join(unicodedata.normalize("NFC", text).split())
+    return "" if text.casefold() in _NULL_VALUES else text
+
+
+def split_words(value: str) -> list[str]:
+    """Return the words of `value` in lower case, without accents and apostrophes."""
+    decomposed = unicodedata.normalize("NFKD", value.casefold())
+    return re.findall(r"[^\W_]+", re.sub("[\u0300-\u036f'’]", "", decomposed))
+
+
+def build_text_key(value: str) -> str:
+    """Return a key that is equal for spellings that differ in case, accents or punctuation."""
+    return "".join(split_words(value))
+
+
+def parse_url(value: str) -> str | None:
+    """Return `value` if it is an absolute http(s) URL within the length limit."""
+    url = value.strip()
+    if url.startswith("//"):
+        url = f"https:{url}"
+    if len(url) > limits.MAX_URL_LENGTH or not url.isprintable() or not _HTTP_URL.fullmatch(url):
+        return None
+    return url.replace(" ", "%20")
