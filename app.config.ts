@@ -1,0 +1,69 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { firebaseFiles, isFirebaseConfigured } from './firebase.config';
+
+const APP_ID = process.env.APP_ID ?? 'app.lowtop';
+const CAMERA_USAGE = 'Lowtop uses the camera to read the barcode on a shoe box.';
+
+const firebasePlugins: ExpoConfig['plugins'] = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  // Firebase comes from Swift Package Manager, which rejects static frameworks.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+const config: ExpoConfig = {
+  name: 'Lowtop',
+  slug: 'lowtop',
+  scheme: 'lowtop',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
+  locales: { es: './assets/locales/es.json' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    googleServicesFile: isFirebaseConfigured ? firebaseFiles.ios : undefined,
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#16171A',
+    },
+    // Added by Expo's template and libraries, and never used.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    googleServicesFile: isFirebaseConfigured ? firebaseFiles.android : undefined,
+  },
+  plugins: [
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_USAGE, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#BF3808' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#F6F5F2',
+        dark: { image: './assets/splash-icon-dark.png', backgroundColor: '#0F1114' },
+      },
+    ],
+    ...(isFirebaseConfigured ? firebasePlugins : []),
+  ],
+  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, isFirebaseConfigured },
+};
+
+export default config;

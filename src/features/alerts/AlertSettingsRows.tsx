@@ -1,0 +1,3 @@
+export function AlertSettingsRows() {
+  return null;
+}

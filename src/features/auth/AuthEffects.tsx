@@ -1,0 +1,3 @@
+export function AuthEffects() {
+  return null;
+}

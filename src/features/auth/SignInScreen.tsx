@@ -1,0 +1,7 @@
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+import type { StackScreenProps } from '@/navigation/routes';
+
+export function SignInScreen({ route }: StackScreenProps<'SignIn'>) {
+  return <Screen header={<StackHeader title={route.name} />} />;
+}

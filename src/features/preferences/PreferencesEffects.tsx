@@ -1,0 +1,3 @@
+export function PreferencesEffects() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecentProductsRow() {
+  return null;
+}

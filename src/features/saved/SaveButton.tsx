@@ -1,0 +1,3 @@
+export function SaveButton(_props: { productId: string; sizeKey: string | null }) {
+  return null;
+}

@@ -1,0 +1,1 @@
+export function useLiveUpdates(_productIds: string[], _onChange: () => void): void {}

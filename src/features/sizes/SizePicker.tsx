@@ -1,0 +1,3 @@
+export function SizePicker() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SizePreferenceSheet(_props: { isOpen: boolean; onClose: () => void }) {
+  return null;
+}

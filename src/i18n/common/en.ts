@@ -1,0 +1,41 @@
+export const en = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  done: 'Done',
+  loading: 'Loading',
+  openSettings: 'Open Settings',
+  retry: 'Retry',
+  undo: 'Undo',
+  soldOut: 'Sold out',
+  noOffers: 'No offers',
+  shopCount_one: '{{count}} shop',
+  shopCount_other: '{{count}} shops',
+  category: { all: 'All', sneakers: 'Sneakers', clothing: 'Clothing' },
+  tabs: { Home: 'Home', Search: 'Search', ForYou: 'For you', Saved: 'Saved', Account: 'Account' },
+  country: {
+    title: 'Delivery country',
+    subtitle: 'Only shops that ship there are shown',
+    search: 'Search countries',
+    noMatch: 'No country found',
+    noMatchHint: 'Check the spelling, or type fewer letters.',
+  },
+  failure: {
+    offline: {
+      title: "You're offline",
+      message: 'Check your connection and try again.',
+      staleData: 'Offline — prices from {{time}}',
+    },
+    timeout: {
+      title: 'This is taking too long',
+      message: 'The connection is slow right now. Try again.',
+      staleData: 'Slow connection — prices from {{time}}',
+    },
+    server: {
+      title: 'Something went wrong',
+      message: 'The problem is on our side. Try again in a moment.',
+      staleData: "Couldn't refresh — prices from {{time}}",
+    },
+  },
+} as const;

@@ -1,0 +1,59 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenSheetCount } from '@/components/sheetState';
+import { ToastHost } from '@/components/ToastHost';
+import { AlertsEffects } from '@/features/alerts/AlertsEffects';
+import { AuthEffects } from '@/features/auth/AuthEffects';
+import { PreferencesEffects } from '@/features/preferences/PreferencesEffects';
+import { RecommendationsEffects } from '@/features/recommendations/RecommendationsEffects';
+import { ScheduleEffects } from '@/features/scheduling/ScheduleEffects';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { DeepLinkEffects } from './DeepLinkEffects';
+import { StackNavigator } from './StackNavigator';
+
+export function NavigationRoot() {
+  const { colors, isDark } = useTheme();
+  const navigationRef = useNavigationContainerRef();
+  const isSheetOpen = useOpenSheetCount((count) => count > 0);
+  const [areTabsMounted, setAreTabsMounted] = useState(false);
+  const checkTabsMounted = () =>
+    setAreTabsMounted(navigationRef.getRootState()?.routes[0]?.name === 'Tabs');
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={checkTabsMounted}
+      onStateChange={checkTabsMounted}
+      theme={{
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background: colors.background, card: colors.card },
+      }}
+    >
+      <BottomSheetModalProvider>
+        <View style={styles.screens} aria-hidden={isSheetOpen}>
+          <StackNavigator />
+        </View>
+        <DeepLinkEffects canNavigate={areTabsMounted} />
+        <AuthEffects />
+        <PreferencesEffects />
+        <RecommendationsEffects />
+        <ScheduleEffects />
+        <AlertsEffects />
+      </BottomSheetModalProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});
