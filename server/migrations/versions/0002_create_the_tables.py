@@ -10,6 +10,60 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "apple_revocations",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_apple_revocations")),
+    )
+    op.create_table(
+        "authorization_codes",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="provider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("verified_email", sa.Text(), nullable=True),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_authorization_codes")),
+    )
+    op.create_table(
+        "authorization_requests",
+        sa.Column("state_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="provider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("app_redirect_url", sa.Text(), nullable=False),
+        sa.Column("app_state", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("state_hash", name=op.f("pk_authorization_requests")),
+    )
+    op.create_table(
+        "email_links",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("app", "staff", name="linkpurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_email_links")),
+    )
+    op.create_index(op.f("ix_email_links_email"), "email_links", ["email"], unique=False)
+    op.create_table(
         "exchange_rates",
         sa.Column("source_currency", sa.Text(), nullable=False),
         sa.Column("target_currency", sa.Text(), nullable=False),
@@ -93,6 +147,13 @@ def upgrade() -> None:
         op.f("ix_products_shop_count_id"), "products", ["shop_count", "id"], unique=False
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
         "search_terms",
         sa.Column("term", sa.Text(collation="C"), nullable=False),
         sa.PrimaryKeyConstraint("term", name=op.f("pk_search_terms")),
@@ -155,6 +216,9 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
+            "has_merged_device", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column(
             "category",
             sa.Enum("sneakers", "clothing", name="category", native_enum=False, length=32),
             nullable=True,
@@ -194,6 +258,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("device_id_hash", name=op.f("uq_users_device_id_hash")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "account_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dropped_saved_item_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_account_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_sessions")),
+        sa.UniqueConstraint(
+            "refresh_token_hash", name=op.f("uq_account_sessions_refresh_token_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_account_sessions_user_id"), "account_sessions", ["user_id"], unique=False
     )
     op.create_table(
         "barcodes",
@@ -330,6 +413,27 @@ def upgrade() -> None:
         "product_style_codes",
         ["product_id"],
         unique=False,
+    )
+    op.create_table(
+        "provider_identities",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="provider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_provider_identities_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_provider_identities")),
+    )
+    op.create_index(
+        op.f("ix_provider_identities_user_id"), "provider_identities", ["user_id"], unique=False
     )
     op.create_table(
         "push_registrations",
@@ -583,6 +687,8 @@ def downgrade() -> None:
     op.drop_table("quarantined_prices")
     op.drop_index(op.f("ix_push_registrations_user_id"), table_name="push_registrations")
     op.drop_table("push_registrations")
+    op.drop_index(op.f("ix_provider_identities_user_id"), table_name="provider_identities")
+    op.drop_table("provider_identities")
     op.drop_index(op.f("ix_product_style_codes_product_id"), table_name="product_style_codes")
     op.drop_table("product_style_codes")
     op.drop_index(op.f("ix_offers_shop_id"), table_name="offers")
@@ -595,11 +701,14 @@ def downgrade() -> None:
     op.drop_table("feed_listings")
     op.drop_index(op.f("ix_barcodes_product_id"), table_name="barcodes")
     op.drop_table("barcodes")
+    op.drop_index(op.f("ix_account_sessions_user_id"), table_name="account_sessions")
+    op.drop_table("account_sessions")
     op.drop_table("users")
     op.drop_table("unmatched_barcodes")
     op.drop_table("size_chart_rows")
     op.drop_table("shops")
     op.drop_table("search_terms")
+    op.drop_table("rate_limit_counters")
     op.drop_index(op.f("ix_products_shop_count_id"), table_name="products")
     op.drop_index(
         op.f("ix_products_search_vector"),
@@ -616,3 +725,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_products_brand_model_key_gender_shop_count"), table_name="products")
     op.drop_table("products")
     op.drop_table("exchange_rates")
+    op.drop_index(op.f("ix_email_links_email"), table_name="email_links")
+    op.drop_table("email_links")
+    op.drop_table("authorization_requests")
+    op.drop_table("authorization_codes")
+    op.drop_table("apple_revocations")
