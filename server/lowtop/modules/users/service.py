@@ -1,5 +1,6 @@
 from datetime import datetime
 from hashlib import sha256
+from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -7,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from lowtop.modules.users.models import User
+from lowtop.shared.errors import ApiError
 
 DEVICE_USER_QUERY = select(User).where(User.device_id_hash == bindparam("device_id_hash"))
 
@@ -26,4 +28,10 @@ def get_or_create_device_user(session: Session, device_id: UUID, now: datetime) 
 
 def lock_user(session: Session, user: User) -> None:
     """Serialise the transactions that count or move this user's rows."""
-    session.execute(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
+    query = select(User.id).where(User.id == user.id).with_for_update(key_share=True)
+    if session.scalar(query) is None:
+        raise ApiError(
+            HTTPStatus.CONFLICT,
+            "user_removed",
+            "The user was merged or deleted during the request.",
+        )
