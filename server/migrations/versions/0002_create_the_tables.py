@@ -18,6 +18,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_apple_revocations")),
     )
     op.create_table(
+        "articles",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("cover_path", sa.Text(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
+        sa.UniqueConstraint("slug", name=op.f("uq_articles_slug")),
+    )
+    op.create_index(op.f("ix_articles_published_at"), "articles", ["published_at"], unique=False)
+    op.create_table(
         "authorization_codes",
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("code_challenge", sa.Text(), nullable=False),
@@ -658,9 +673,46 @@ def upgrade() -> None:
         ["product_id"],
         unique=False,
     )
+    op.create_table(
+        "deals",
+        sa.Column("offer_id", sa.BigInteger(), nullable=False),
+        sa.Column("size_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("deal_date", sa.Date(), nullable=False),
+        sa.Column("old_price_cents", sa.Integer(), nullable=False),
+        sa.Column("new_price_cents", sa.Integer(), nullable=False),
+        sa.Column("drop_ppm", sa.Integer(), nullable=False),
+        sa.Column("shop_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("sneakers", "clothing", name="category", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("size_chart_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["offer_id", "size_key"],
+            ["offer_sizes.offer_id", "offer_sizes.size_key"],
+            name=op.f("fk_deals_offer_id_size_key"),
+            onupdate="CASCADE",
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("offer_id", "size_key", name=op.f("pk_deals")),
+    )
+    op.create_index(
+        op.f("ix_deals_deal_date_drop_ppm_offer_id"),
+        "deals",
+        ["deal_date", "drop_ppm", "offer_id"],
+        unique=False,
+        postgresql_include=["shop_id", "category", "size_chart_id", "size_key"],
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_deals_deal_date_drop_ppm_offer_id"),
+        table_name="deals",
+        postgresql_include=["shop_id", "category", "size_chart_id", "size_key"],
+    )
+    op.drop_table("deals")
     op.drop_index(op.f("ix_recommendation_cards_product_id"), table_name="recommendation_cards")
     op.drop_table("recommendation_cards")
     op.drop_index(
@@ -729,4 +781,6 @@ def downgrade() -> None:
     op.drop_table("email_links")
     op.drop_table("authorization_requests")
     op.drop_table("authorization_codes")
+    op.drop_index(op.f("ix_articles_published_at"), table_name="articles")
+    op.drop_table("articles")
     op.drop_table("apple_revocations")
