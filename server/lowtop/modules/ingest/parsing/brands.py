@@ -65,7 +65,7 @@ def resolve_brand(value: str, title: str, shop_name: str) -> str:
         return "Jordan"
     if brand or key in _NO_BRAND_KEYS:
         return brand
-    return string.capwords(value) if value.isupper() and len(key) > 4 else value
+    return _restore_case(value, title) if value.isupper() and len(key) > 4 else value
 
 
 def is_sneaker_brand(brand: str) -> bool:
@@ -89,6 +89,14 @@ def _find_known_brand(value: str) -> str:
     name = " ".join(split_words(value))
     match = _KNOWN_NAME.match(name)
     return _BRAND_BY_NAME.get(match[1] or match[2] if match else name, "")
+
+
+def _restore_case(brand: str, title: str) -> str:
+    """Take the spelling of an upper-case brand from the start of `title`, else capitalise it."""
+    words = title.split()
+    prefixes = (" ".join(words[:word_count]) for word_count in range(1, 5))
+    name = next((name for name in prefixes if build_text_key(name) == build_text_key(brand)), brand)
+    return string.capwords(name) if name.isupper() or name.islower() else name
 
 
 def _is_shop_name(value: str, shop_name: str) -> bool:
