@@ -1,0 +1,10 @@
+/** Returns a function that starts each task after the previous one has resolved or rejected. */
+export function createSerialQueue() {
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  return function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}
