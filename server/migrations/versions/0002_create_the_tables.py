@@ -89,6 +89,24 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "outgoing_mails",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_next_attempt_at"),
+        "outgoing_mails",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("brand", sa.Text(), nullable=False),
@@ -294,6 +312,77 @@ def upgrade() -> None:
         op.f("ix_account_sessions_user_id"), "account_sessions", ["user_id"], unique=False
     )
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("size_key", sa.Text(collation="C"), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "price_drop", "restock", "release", name="alerttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "threshold",
+            sa.Enum(
+                "any",
+                "pct5",
+                "pct10",
+                "pct20",
+                "low90",
+                name="threshold",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum("push", "email", name="channel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "active", "triggered", "paused", name="alertstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("baseline_cents", sa.Integer(), nullable=True),
+        sa.Column("baseline_currency", sa.Text(), nullable=True),
+        sa.Column("is_rearmed", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_fired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_alerts_product_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+        sa.UniqueConstraint(
+            "user_id",
+            "product_id",
+            "size_key",
+            "type",
+            name=op.f("uq_alerts_user_id_product_id_size_key_type"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(
+        "ix_alerts_lacks_baseline",
+        "alerts",
+        ["product_id"],
+        unique=False,
+        postgresql_where=sa.text("threshold IS NOT NULL AND baseline_cents IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_alerts_product_id_size_key"), "alerts", ["product_id", "size_key"], unique=False
+    )
+    op.create_table(
         "barcodes",
         sa.Column("code", sa.Text(collation="C"), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
@@ -308,6 +397,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_barcodes")),
     )
     op.create_index(op.f("ix_barcodes_product_id"), "barcodes", ["product_id"], unique=False)
+    op.create_table(
+        "email_opt_outs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_opt_outs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_email_opt_outs")),
+    )
     op.create_table(
         "feed_listings",
         sa.Column("shop_id", sa.Integer(), nullable=False),
@@ -387,6 +484,71 @@ def upgrade() -> None:
             ["shop_id"], ["shops.id"], name=op.f("fk_feed_states_shop_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_feed_states")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "price_drop", "restock", "release", name="alerttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("size_key", sa.Text(), nullable=True),
+        sa.Column("shop_name", sa.Text(), nullable=True),
+        sa.Column("shop_currency", sa.Text(), nullable=True),
+        sa.Column("price_cents", sa.Integer(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column("old_price_cents", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fired_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "waiting",
+                "sent",
+                "in_app",
+                name="notificationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "sent_channel",
+            sa.Enum("push", "email", name="channel", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_notifications_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_alert_id"),
+        "notifications",
+        ["alert_id"],
+        unique=True,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_fired_at"),
+        "notifications",
+        ["user_id", "fired_at"],
+        unique=False,
     )
     op.create_table(
         "offers",
@@ -745,14 +907,29 @@ def downgrade() -> None:
     op.drop_table("product_style_codes")
     op.drop_index(op.f("ix_offers_shop_id"), table_name="offers")
     op.drop_table("offers")
+    op.drop_index(op.f("ix_notifications_user_id_fired_at"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_alert_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_table("notifications")
     op.drop_table("feed_states")
     op.drop_index(op.f("ix_feed_runs_started_at"), table_name="feed_runs")
     op.drop_index(op.f("ix_feed_runs_shop_id_id"), table_name="feed_runs")
     op.drop_table("feed_runs")
     op.drop_index(op.f("ix_feed_listings_product_id"), table_name="feed_listings")
     op.drop_table("feed_listings")
+    op.drop_table("email_opt_outs")
     op.drop_index(op.f("ix_barcodes_product_id"), table_name="barcodes")
     op.drop_table("barcodes")
+    op.drop_index(op.f("ix_alerts_product_id_size_key"), table_name="alerts")
+    op.drop_index(
+        "ix_alerts_lacks_baseline",
+        table_name="alerts",
+        postgresql_where=sa.text("threshold IS NOT NULL AND baseline_cents IS NULL"),
+    )
+    op.drop_table("alerts")
     op.drop_index(op.f("ix_account_sessions_user_id"), table_name="account_sessions")
     op.drop_table("account_sessions")
     op.drop_table("users")
@@ -776,6 +953,8 @@ def downgrade() -> None:
     op.drop_index("ix_products_brand_sample", table_name="products")
     op.drop_index(op.f("ix_products_brand_model_key_gender_shop_count"), table_name="products")
     op.drop_table("products")
+    op.drop_index(op.f("ix_outgoing_mails_next_attempt_at"), table_name="outgoing_mails")
+    op.drop_table("outgoing_mails")
     op.drop_table("exchange_rates")
     op.drop_index(op.f("ix_email_links_email"), table_name="email_links")
     op.drop_table("email_links")
