@@ -19,7 +19,7 @@ from lowtop.shared.tasks import open_task_context
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(shop_commands)
 app.add_typer(ingest_commands)
-app.add_typer(size_commands)
+app.add_typer(size_commands, name="sizes")
 
 
 @app.command("migrate")

@@ -12,6 +12,7 @@ MAX_BRAND_COUNT = 200
 # Select these for `ProductSummary.model_validate(row)`: rows load faster than `Product` objects.
 SUMMARY_COLUMNS = [Product.__table__.c[name] for name in ProductSummary.model_fields]
 
+PRODUCT_QUERY = select(Product).where(Product.id == bindparam("product_id"))
 BARCODE_QUERY = (
     select(Barcode.size_key, *SUMMARY_COLUMNS)
     .join_from(Barcode, Product)
@@ -21,7 +22,7 @@ BARCODE_QUERY = (
 
 def get_product(session: Session, product_id: UUID) -> Product:
     """Return the product, or the one that it was merged into. Raise NotFoundError otherwise."""
-    product = session.get(Product, product_id)
+    product = session.scalar(PRODUCT_QUERY, {"product_id": product_id})
     if product is None:
         raise NotFoundError("product_not_found", f"No product has the id {product_id}.")
     return get_product(session, product.merged_into_id) if product.merged_into_id else product

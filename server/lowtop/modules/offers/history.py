@@ -36,8 +36,8 @@ HISTORY_DAY_COUNT = 90
 MIN_DAY_COUNT_FOR_LOW = 14
 
 DailyPrices = list[int | None]
-# Price, index of its first day, index of its last day.
-Period = tuple[int, int, int]
+# Price, index of its first day, index of its last day, size keys.
+Period = tuple[int, int, int, Sequence[str]]
 
 
 def select_price_periods(
@@ -66,7 +66,8 @@ def select_price_periods(
     return (
         select(
             change.c.size_key,
-            build_converted_cents(change.c.price_cents, offer.c.rate).label("price_cents"),
+            change.c.price_cents.label("shop_price_cents"),
+            offer.c.rate,
             change.c.started_at,
             change.c.ended_at,
         )
@@ -89,7 +90,7 @@ def build_past_low_expression(
     """The lowest display price of the 90 days before `now`, without the changes made at `now`."""
     period = select_price_periods(product_id, country, now).lateral()
     return (
-        select(func.min(period.c.price_cents))
+        select(func.min(build_converted_cents(period.c.shop_price_cents, period.c.rate)))
         .where(period.c.started_at < now, build_size_filter(period.c.size_key, size_keys))
         .correlate_except(period)
         .scalar_subquery()
@@ -102,12 +103,17 @@ def _build_day_index(instant: Expression) -> ColumnElement[int]:
 
 
 _PERIOD = select_price_periods(bindparam("product_id", type_=Uuid), COUNTRY, NOW).subquery()
-PERIODS_QUERY = select(
-    _PERIOD.c.size_key,
-    _PERIOD.c.price_cents,
-    _build_day_index(_PERIOD.c.started_at),
-    _build_day_index(_PERIOD.c.ended_at),
-).where(_PERIOD.c.ended_at >= bindparam("start_time"))
+# Sizes mostly change together, so grouping them saves most conversions and rows.
+PERIODS_QUERY = (
+    select(
+        build_converted_cents(_PERIOD.c.shop_price_cents, _PERIOD.c.rate),
+        _build_day_index(_PERIOD.c.started_at),
+        _build_day_index(_PERIOD.c.ended_at),
+        func.array_agg(_PERIOD.c.size_key),
+    )
+    .where(_PERIOD.c.ended_at >= bindparam("start_time"))
+    .group_by(_PERIOD.c.started_at, _PERIOD.c.ended_at, _PERIOD.c.shop_price_cents, _PERIOD.c.rate)
+)
 
 
 def get_history_start_date(now: datetime) -> date:
@@ -126,20 +132,20 @@ def load_daily_prices(
         "start_date": start_date,
         "start_time": datetime.combine(start_date, datetime.min.time(), MADRID),
     }
-    periods: dict[str, list[Period]] = defaultdict(list)
-    for size_key, price, first_index, last_index in session.connection().execute(
-        PERIODS_QUERY, parameters
-    ):
-        periods[size_key].append((price, first_index, last_index))
-    return {size_key: compute_daily_prices(spans) for size_key, spans in periods.items()}
+    rows = session.connection().execute(PERIODS_QUERY, parameters).all()
+    return compute_daily_prices([(*row,) for row in rows])
 
 
-def compute_daily_prices(periods: Iterable[Period]) -> DailyPrices:
-    prices: DailyPrices = [None] * HISTORY_DAY_COUNT
+def compute_daily_prices(periods: Iterable[Period]) -> dict[str, DailyPrices]:
+    prices: dict[str, DailyPrices] = defaultdict(lambda: [None] * HISTORY_DAY_COUNT)
     # Dearest first, so that a cheaper period overwrites the days that they share.
-    for price, first_index, last_index in sorted(periods, reverse=True):
-        prices[first_index : last_index + 1] = [price] * (last_index + 1 - first_index)
-    return prices[:HISTORY_DAY_COUNT]
+    for price, first_index, last_index, size_keys in sorted(periods, reverse=True):
+        # A change can be stamped later than `now` when it commits during the request.
+        end_index = min(last_index + 1, HISTORY_DAY_COUNT)
+        period_prices = [price] * (end_index - first_index)
+        for size_key in size_keys:
+            prices[size_key][first_index:end_index] = period_prices
+    return dict(prices)
 
 
 def merge_daily_prices(series: Sequence[DailyPrices]) -> DailyPrices:

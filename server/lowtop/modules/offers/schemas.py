@@ -1,7 +1,10 @@
 from datetime import date, datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, SkipValidation, with_config
+from pydantic.alias_generators import to_camel
+from typing_extensions import TypedDict
 
 from lowtop.modules.catalog.schemas import ProductSummary
 from lowtop.modules.offers.models import StockStatus
@@ -33,11 +36,13 @@ class PricedProduct(ProductSummary):
     """Whether `bestOffer` is limited to the requested size."""
 
 
-class SizeStock(ApiModel):
+@with_config(alias_generator=to_camel, validate_by_name=True, use_attribute_docstrings=True)
+class SizeStock(TypedDict):
+    # Not a model: a response has hundreds of these, and dictionaries are much cheaper to build.
     key: str
-    size_eu: str = Field(alias="sizeEU")
-    size_us: str = Field(alias="sizeUS")
-    size_uk: str = Field(alias="sizeUK")
+    size_eu: Annotated[str, Field(alias="sizeEU")]
+    size_us: Annotated[str, Field(alias="sizeUS")]
+    size_uk: Annotated[str, Field(alias="sizeUK")]
     status: StockStatus
     is_preorder: bool
     price_cents: int
@@ -63,7 +68,7 @@ class ShopOffer(ApiModel):
     affiliate_url: str
     updated_at: datetime
     """When the shop's feed last succeeded."""
-    sizes: list[SizeStock]
+    sizes: SkipValidation[list[SizeStock]]
 
 
 class PriceHistory(ApiModel):

@@ -21,7 +21,8 @@ from lowtop.modules.sizes.charts import SizeCharts
 from lowtop.modules.sizes.schemas import SizePreference
 from lowtop.shared.schemas import Page, get_next_cursor
 
-PAGE_SIZE = 20
+# Two screens of the result grid.
+PAGE_SIZE = 12
 # How deep a shopper can page, and how many matches the size filter examines.
 MAX_RESULT_COUNT = 1000
 

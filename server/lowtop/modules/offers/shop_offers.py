@@ -3,17 +3,19 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import datetime
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, func, select
+from sqlalchemy import Row, Uuid, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from lowtop.modules.offers.models import OfferSize, StockStatus
 from lowtop.modules.offers.ranking import COUNTRY, NOW, build_ranking_order, select_shop_offers
-from lowtop.modules.offers.schemas import ShopOffer
+from lowtop.modules.offers.schemas import ShopOffer, SizeStock
 from lowtop.modules.shops.rates import build_converted_cents
+from lowtop.modules.shops.schemas import ShopSummary
 from lowtop.modules.sizes.charts import SizeCharts
+from lowtop.modules.sizes.schemas import SizeLabels
 
 _OFFER = select_shop_offers(bindparam("product_id", type_=Uuid), COUNTRY, NOW)
 
@@ -85,7 +87,7 @@ def load_ranked_offers(
     # An ingest can commit between the two statements, so a size's offer may be missing.
     rows = [
         OfferSizeRow._make(row)
-        for row in connection.execute(OFFER_SIZES_QUERY, parameters)
+        for row in connection.execute(OFFER_SIZES_QUERY, parameters).all()
         if row[0] in shops
     ]
 
@@ -99,41 +101,47 @@ def load_ranked_offers(
     for row in rows:
         rows_by_offer[row.offer_id][row.size_key] = row
 
-    offers = []
-    for offer_id, rows_by_size in rows_by_offer.items():
-        shop = shops[offer_id]
-        cheapest = next(iter(rows_by_size.values()))
-        sizes = [
-            {
-                "key": row.size_key,
-                "sizeEU": size.size_eu,
-                "sizeUS": size.size_us,
-                "sizeUK": size.size_uk,
-                "status": row.status,
-                "isPreorder": row.is_preorder,
-                "priceCents": row.price_cents or row.shop_price_cents,
-                "shopPriceCents": row.shop_price_cents,
-                "affiliateUrl": None if row.url == cheapest.url else row.url,
-            }
-            for size_key, size in labels.items()
-            if (row := rows_by_size.get(size_key))  # type: ignore[assignment]
-        ]
-        offers.append(
-            ShopOffer.model_validate(
-                {
-                    "id": str(offer_id),
-                    "shop": {"slug": shop.shop_slug, "name": shop.shop_name},
-                    "status": cheapest.status,
-                    "isPreorder": cheapest.is_preorder,
-                    "priceCents": cheapest.price_cents or cheapest.shop_price_cents,
-                    "currency": currency if cheapest.price_cents else shop.shop_currency,
-                    "shopPriceCents": cheapest.shop_price_cents,
-                    "shopCurrency": shop.shop_currency,
-                    "deliveryCents": shop.delivery_cents,
-                    "affiliateUrl": cheapest.url,
-                    "updatedAt": shop.checked_at,
-                    "sizes": sizes,
-                }
-            )
-        )
+    offers = [
+        _build_shop_offer(shops[offer_id], rows_by_size, labels, currency)
+        for offer_id, rows_by_size in rows_by_offer.items()
+    ]
     return RankedOffers(offers, available_rows, available_rows_by_size, set(size_keys))
+
+
+def _build_shop_offer(
+    shop: Row[*tuple[Any, ...]],
+    rows_by_size: dict[str, OfferSizeRow],
+    labels: dict[str, SizeLabels],
+    currency: str,
+) -> ShopOffer:
+    """`rows_by_size` is in ranking order, and `labels` in chart order."""
+    cheapest = next(iter(rows_by_size.values()))
+    sizes: list[SizeStock] = [
+        {
+            "key": size_key,
+            "size_eu": size.size_eu,
+            "size_us": size.size_us,
+            "size_uk": size.size_uk,
+            "status": row.status,
+            "is_preorder": row.is_preorder,
+            "price_cents": row.price_cents or row.shop_price_cents,
+            "shop_price_cents": row.shop_price_cents,
+            "affiliate_url": None if row.url == cheapest.url else row.url,
+        }
+        for size_key, size in labels.items()
+        if (row := rows_by_size.get(size_key))
+    ]
+    return ShopOffer(
+        id=str(cheapest.offer_id),
+        shop=ShopSummary(slug=shop.shop_slug, name=shop.shop_name),
+        status=cheapest.status,
+        is_preorder=cheapest.is_preorder,
+        price_cents=cheapest.price_cents or cheapest.shop_price_cents,
+        currency=currency if cheapest.price_cents else shop.shop_currency,
+        shop_price_cents=cheapest.shop_price_cents,
+        shop_currency=shop.shop_currency,
+        delivery_cents=shop.delivery_cents,
+        affiliate_url=cheapest.url,
+        updated_at=shop.checked_at,
+        sizes=sizes,
+    )

@@ -136,7 +136,9 @@ def test_conversion_uses_the_minor_unit_of_each_currency(factory, product, get_d
     assert get_detail()["anySize"]["bestPriceCents"] == 10000
 
 
-def test_offer_with_an_expired_rate_is_last_in_its_own_currency(factory, product, get_detail, clock):
+def test_offer_with_an_expired_rate_is_last_in_its_own_currency(
+    factory, product, get_detail, clock
+):
     factory.set_rates(GBP=0.8)
     factory.set_offer(product, factory.create_shop("gbp", currency="GBP"), {"42": 1000})
     factory.set_offer(product, factory.create_shop("eur"), {"42": 10000})
