@@ -691,6 +691,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "saved_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("size_key", sa.Text(), nullable=True),
+        sa.Column("saved_price_cents", sa.Integer(), nullable=True),
+        sa.Column("saved_currency", sa.Text(), nullable=True),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_saved_items_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saved_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_items")),
+        sa.UniqueConstraint(
+            "user_id", "product_id", name=op.f("uq_saved_items_user_id_product_id")
+        ),
+    )
+    op.create_index(op.f("ix_saved_items_product_id"), "saved_items", ["product_id"], unique=False)
+    op.create_table(
         "shop_destinations",
         sa.Column("country", sa.Text(), nullable=False),
         sa.Column("shop_id", sa.Integer(), nullable=False),
@@ -896,6 +920,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_offer_size_changes_batch_id"), table_name="offer_size_changes")
     op.drop_table("offer_size_changes")
     op.drop_table("shop_destinations")
+    op.drop_index(op.f("ix_saved_items_product_id"), table_name="saved_items")
+    op.drop_table("saved_items")
     op.drop_index(op.f("ix_recommendation_stacks_local_date"), table_name="recommendation_stacks")
     op.drop_table("recommendation_stacks")
     op.drop_table("quarantined_prices")
