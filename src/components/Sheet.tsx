@@ -4,7 +4,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,7 +47,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-export function Sheet({
+function SheetModal({
   isOpen,
   onClose,
   title,
@@ -54,17 +61,15 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  // Dismissing a modal that is not presented blocks its later `present()` calls.
   const isPresentedRef = useRef(false);
   const requestClose = useEffectEvent(onClose);
   const announceTitle = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(title));
 
   useEffect(() => {
     if (!isOpen) return;
-    const modal = modalRef.current;
     isPresentedRef.current = true;
     Keyboard.dismiss();
-    modal?.present();
+    modalRef.current?.present();
     announceTitle();
     useOpenSheetCount.setState((count) => count + 1);
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -75,9 +80,12 @@ export function Sheet({
     return () => {
       backSubscription.remove();
       useOpenSheetCount.setState((count) => count - 1);
-      if (isPresentedRef.current) modal?.dismiss();
       isPresentedRef.current = false;
     };
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) modalRef.current?.dismiss();
   }, [isOpen]);
 
   const handleDismiss = () => {
@@ -122,11 +130,12 @@ export function Sheet({
       onDismiss={handleDismiss}
     >
       {height === 'full' ? (
-        <View style={[styles.content, styles.fullContent]} testID={testID}>
+        <View aria-hidden={!isOpen} style={[styles.content, styles.fullContent]} testID={testID}>
           {content}
         </View>
       ) : (
         <BottomSheetScrollView
+          aria-hidden={!isOpen}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           testID={testID}
@@ -136,6 +145,15 @@ export function Sheet({
       )}
     </BottomSheetModal>
   );
+}
+
+export function Sheet(props: PropsWithChildren<SheetProps>) {
+  const { isOpen } = props;
+  const [opening, setOpening] = useState({ isOpen, count: 0 });
+  if (isOpen !== opening.isOpen) setOpening({ isOpen, count: opening.count + Number(isOpen) });
+
+  // Each opening gets a new modal, because one that was dismissed can ignore `present()`.
+  return <SheetModal key={opening.count} {...props} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({
