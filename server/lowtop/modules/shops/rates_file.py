@@ -7,6 +7,7 @@ from datetime import UTC, date, datetime
 from decimal import Decimal
 from pathlib import Path
 
+from babel.numbers import is_currency
 from lxml import etree
 
 from lowtop.shared.errors import InputFileError
@@ -56,8 +57,9 @@ def read_reference_rates(path: Path) -> dict[str, ReferenceRate]:
 def _read_csv_cells(path: Path) -> Iterator[RateCell]:
     for line_number, row in read_delimited_rows(path, ["date"]):
         date_text = row.pop("date")
-        for currency, rate_text in row.items():
-            yield RateCell(line_number, date_text, currency, rate_text)
+        for column, rate_text in row.items():
+            if is_currency(column.upper()):
+                yield RateCell(line_number, date_text, column, rate_text)
 
 
 def _read_xml_cells(path: Path, text: str) -> Iterator[RateCell]:

@@ -36,7 +36,7 @@ def read_rates(tmp_path):
         XML,
         gzip.compress(DAILY_CSV),
         b"Date,USD,CYP,GBP,\n2027-03-08,1.2,N/A,0.9,\n2027-03-09,1.085,N/A,0.8531,\n",
-        b"\xef\xbb\xbfRates;;\r\n\r\n DATE ;usd;gbp\r\n09.03.2027;1,085;0,8531\r\n;;\r\n",
+        b"\xef\xbb\xbfRates;;\r\n\r\n DATE ;usd;gbp;Note\r\n09.03.2027;1,085;0,8531;ok\r\n;;\r\n",
     ],
     ids=["daily", "xml", "gzip", "historical", "spreadsheet"],
 )
@@ -53,7 +53,7 @@ def test_each_form_gives_the_latest_rates(read_rates, content):
         (b"Date,USD\n09/03/2027,1.085\n", "line 2: date '09/03/2027' is ambiguous"),
         (b"Date,USD\n2027-03-09,0\n", "line 2: rate '0'"),
         (b"Date,USD\n2027-03-09,1,085\n", "line 2: more cells"),
-        (b"Date,Dollar\n2027-03-09,1.085\n", "not an ISO 4217"),
+        (b"Date,Dollar\n2027-03-09,1.085\n", "no exchange rates"),
         (b"Date,USD\n", "no exchange rates"),
         (b"USD,GBP\n1,2\n", "no header row"),
         (DAILY_CSV.decode().encode("utf-16"), "save it as UTF-8"),
