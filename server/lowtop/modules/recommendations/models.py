@@ -13,12 +13,13 @@ from lowtop.shared.database import Base
 class Reaction(StrEnum):
     NONE = "none"
     LIKE = "like"
-    PASS = "pass"  # noqa: S105
+    PASS = "pass"
     OPENED = "opened"
 
 
 class Reason(StrEnum):
     PRICE_DROP = "price_drop"
+    CHEAPER_THAN_LAST_SEEN = "cheaper_than_last_seen"
     RELEASE = "release"
     RESTOCK = "restock"
     LIKED_BRAND = "liked_brand"
@@ -57,10 +58,13 @@ class RecommendationCard(Base):
     reaction: Mapped[Reaction] = mapped_column(default=Reaction.NONE)
 
 
+# A query uses the partial index only when it repeats this predicate literally.
+WAS_SOLD_OUT_SQL = "previous_status::text = 'sold_out'::text"
+
 # Only the queries in `sources` read these two indexes.
 Index("ix_products_brand_sample", func.lower(Product.brand), Product.category, Product.id)
 Index(
     "ix_offer_size_changes_restocks",
     OfferSizeChange.changed_at,
-    postgresql_where=text("previous_status::text = 'sold_out'::text"),
+    postgresql_where=text(WAS_SOLD_OUT_SQL),
 )
