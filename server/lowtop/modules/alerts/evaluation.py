@@ -1,7 +1,161 @@
-from sqlalchemy.orm import Session
+"""Firing the alerts that one ingest's changes meet. The statement count is constant."""
 
+from datetime import timedelta
+
+from sqlalchemy import (
+    CTE,
+    BigInteger,
+    ColumnElement,
+    Insert,
+    and_,
+    any_,
+    bindparam,
+    case,
+    exists,
+    func,
+    or_,
+    select,
+    true,
+    update,
+)
+from sqlalchemy.orm import Session, aliased
+
+from lowtop.modules.alerts.baselines import BATCH_BASELINES_UPDATE
+from lowtop.modules.alerts.conditions import (
+    BECAME_AVAILABLE,
+    build_display_baseline,
+    build_price_condition,
+    select_restocked_offer,
+)
+from lowtop.modules.alerts.models import Alert, AlertState
+from lowtop.modules.alerts.outbox import build_firing_statement
+from lowtop.modules.notifications.models import AlertType
 from lowtop.modules.offers.changes import ChangeBatch
+from lowtop.modules.offers.models import Offer, OfferSize, OfferSizeChange, StockStatus
+from lowtop.modules.offers.ranking import (
+    NOW,
+    build_single_size_keys,
+    build_size_filter,
+    select_best_offer,
+    select_shop_offers,
+)
+from lowtop.modules.users.models import User
+
+RESTOCK_COOLDOWN = timedelta(hours=6)
+
+BATCH_ID = bindparam("batch_id", type_=BigInteger)
+OFFER_COLUMN_NAMES = ("size_key", "shop_name", "shop_currency", "price_cents", "currency")
+IS_ENABLED = Alert.state != AlertState.PAUSED
+
+
+def select_alert_groups(alert_type: AlertType, change_filter: ColumnElement[bool]) -> CTE:
+    """The alerts that the batch touches, grouped so that each price is looked up once."""
+    return (
+        select(
+            Offer.id.label("offer_id"),
+            Offer.product_id,
+            build_single_size_keys(Alert.size_key).label("size_keys"),
+            User.country,
+            func.array_agg(Alert.id).label("alert_ids"),
+            func.array_agg(OfferSizeChange.size_key).label("changed_size_keys"),
+        )
+        .join_from(OfferSizeChange, Offer)
+        .join(Alert, Alert.product_id == Offer.product_id)
+        .join(User)
+        .where(
+            OfferSizeChange.batch_id == BATCH_ID,
+            change_filter,
+            or_(Alert.size_key.is_(None), Alert.size_key == OfferSizeChange.size_key),
+            Alert.type == alert_type,
+            IS_ENABLED,
+        )
+        .group_by(Offer.id, Alert.size_key, User.country)
+        .cte("alert_group")
+    )
+
+
+def build_price_firing() -> Insert:
+    has_fallen = OfferSizeChange.price_cents < OfferSizeChange.previous_price_cents
+    group = select_alert_groups(AlertType.PRICE_DROP, or_(has_fallen, BECAME_AVAILABLE))
+    best = select_best_offer(group.c.product_id, group.c.size_keys, group.c.country).lateral()
+    offer = (
+        select(group.c.alert_ids, group.c.country, best)
+        .join_from(group, best, true())
+        .where(
+            best.c.offer_id == group.c.offer_id, best.c.size_key == any_(group.c.changed_size_keys)
+        )
+        .cte("improved_offer")
+        .prefix_with("MATERIALIZED")
+    )
+    matching_alerts = update(Alert).where(
+        Alert.id == any_(offer.c.alert_ids),
+        IS_ENABLED,
+        build_price_condition(offer, offer.c.country, NOW),
+    )
+    return build_firing_statement(
+        matching_alerts,
+        **{name: offer.c[name] for name in OFFER_COLUMN_NAMES},
+        old_price_cents=build_display_baseline(offer.c.currency),
+    )
+
+
+def build_previous_stock_condition(group: CTE) -> ColumnElement[bool]:
+    """Whether a shop that ships to the group's country had the size before the batch."""
+    offer = select_shop_offers(group.c.product_id, group.c.country, NOW)
+    size, change = aliased(OfferSize), aliased(OfferSizeChange)
+    is_batch_change = and_(
+        change.offer_id == size.offer_id,
+        change.size_key == size.size_key,
+        change.batch_id == BATCH_ID,
+    )
+    previous_status = case((change.id.is_(None), size.status), else_=change.previous_status)
+    return exists(
+        select(size.offer_id)
+        .join_from(offer, size, size.offer_id == offer.c.offer_id)
+        .outerjoin(change, is_batch_change)
+        .where(
+            build_size_filter(size.size_key, group.c.size_keys),
+            previous_status != StockStatus.SOLD_OUT,
+        )
+        .correlate_except(offer, size, change)
+    )
+
+
+def build_restock_firing() -> Insert:
+    group = select_alert_groups(AlertType.RESTOCK, BECAME_AVAILABLE)
+    is_restock = and_(
+        OfferSizeChange.batch_id == BATCH_ID,
+        or_(OfferSizeChange.previous_status.is_not(None), ~build_previous_stock_condition(group)),
+    )
+    restocked = select_restocked_offer(
+        group.c.product_id, group.c.size_keys, group.c.country, is_restock
+    ).lateral()
+    offer = (
+        select(group.c.alert_ids, restocked)
+        .join_from(group, restocked, true())
+        .cte("restocked_offer")
+        .prefix_with("MATERIALIZED")
+    )
+    matching_alerts = update(Alert).where(
+        Alert.id == any_(offer.c.alert_ids),
+        IS_ENABLED,
+        or_(Alert.last_delivered_at.is_(None), Alert.last_delivered_at <= NOW - RESTOCK_COOLDOWN),
+    )
+    return build_firing_statement(
+        matching_alerts, **{name: offer.c[name] for name in OFFER_COLUMN_NAMES}
+    )
+
+
+PRICE_FIRING = build_price_firing()
+RESTOCK_FIRING = build_restock_firing()
 
 
 def evaluate_alerts(session: Session, batch: ChangeBatch) -> None:
-    pass
+    """Call inside the transaction that wrote `batch`, so that the outbox commits with it."""
+    session.flush()
+    connection = session.connection()
+    parameters = {"batch_id": batch.id, "now": batch.occurred_at}
+    connection.execute(PRICE_FIRING, parameters)
+    if not batch.is_first_ingest:
+        connection.execute(RESTOCK_FIRING, parameters)
+    connection.execute(BATCH_BASELINES_UPDATE, parameters)

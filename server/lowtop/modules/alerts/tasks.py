@@ -1,4 +1,19 @@
-from lowtop.modules.notifications.mail import send_queued_mails
-from lowtop.shared.tasks import Task
+from lowtop.modules.alerts.baselines import ALL_BASELINES_UPDATE
+from lowtop.modules.alerts.delivery import deliver_notifications
+from lowtop.modules.alerts.reminders import fire_release_reminders
+from lowtop.modules.notifications.tasks import TASKS as NOTIFICATION_TASKS
+from lowtop.shared.tasks import Task, TaskContext
 
-TASKS = [Task(send_queued_mails, interval_seconds=1)]
+
+def set_first_baselines(context: TaskContext) -> None:
+    """Cover prices that appear without a change: a shop recovers, or a rate is imported."""
+    with context.session_factory.begin() as session:
+        session.connection().execute(ALL_BASELINES_UPDATE, {"now": context.clock()})
+
+
+TASKS = [
+    *NOTIFICATION_TASKS,
+    Task(set_first_baselines, interval_seconds=60),
+    Task(fire_release_reminders, interval_seconds=30),
+    Task(deliver_notifications, interval_seconds=2, max_instances=4),
+]

@@ -64,6 +64,12 @@ class Notification(Base):
     # Null once the status is `sent` or `in_app`.
     next_attempt_at: Mapped[datetime | None]
 
+    def finish(self, status: NotificationStatus, channel: Channel | None = None) -> None:
+        """Take the row out of the outbox."""
+        self.status = status
+        self.sent_channel = channel
+        self.next_attempt_at = None
+
 
 class OutgoingMail(Base):
     """A rendered mail in the outbox. It can hold a sign-in link, so sending deletes it."""

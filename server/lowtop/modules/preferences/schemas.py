@@ -5,6 +5,7 @@ from pydantic import ConfigDict, Field, field_validator
 
 from lowtop.modules.catalog.models import Category
 from lowtop.modules.sizes.schemas import Gender, SizeSystem
+from lowtop.modules.sizes.values import normalize_letter_size
 from lowtop.modules.users.models import Channel, Interest, Language
 from lowtop.shared.countries import DEFAULT_COUNTRY, CountryCode
 from lowtop.shared.schemas import ApiModel, ShortText, SizeKey
@@ -41,6 +42,11 @@ class Preferences(ApiModel):
         if 0 < len(distinct_brands) < MIN_BRAND_COUNT:
             raise ValueError(f"must be empty or have at least {MIN_BRAND_COUNT} different brands")
         return distinct_brands
+
+    @field_validator("clothing_size")
+    @classmethod
+    def normalize_clothing_size(cls, clothing_size: str | None) -> str | None:
+        return normalize_letter_size(clothing_size) if clothing_size else None
 
     @field_validator("time_zone")
     @classmethod

@@ -1,0 +1,45 @@
+"""Whether a fired alert is still true at delivery time, and at which price."""
+
+from datetime import datetime
+
+from sqlalchemy import DateTime, RowMapping, bindparam, null, select, true
+from sqlalchemy.orm import Session
+
+from lowtop.modules.alerts.conditions import (
+    ALERT_SIZE_KEYS,
+    build_display_baseline,
+    build_price_condition,
+    select_restocked_offer,
+)
+from lowtop.modules.alerts.models import Alert
+from lowtop.modules.notifications.models import AlertType, Notification
+from lowtop.modules.offers.models import OfferSizeChange
+from lowtop.modules.offers.ranking import COUNTRY, select_best_offer
+
+FIRST_FIRED_AT = bindparam("first_fired_at", type_=DateTime(timezone=True))
+BEST_OFFER = select_best_offer(Alert.product_id, ALERT_SIZE_KEYS).lateral()
+RESTOCKED_OFFER = select_restocked_offer(
+    Alert.product_id, ALERT_SIZE_KEYS, COUNTRY, OfferSizeChange.changed_at >= FIRST_FIRED_AT
+).lateral()
+NO_OLD_PRICE = null().label("old_price_cents")
+
+OFFER_QUERIES = {
+    AlertType.PRICE_DROP: (
+        select(BEST_OFFER, build_display_baseline(BEST_OFFER.c.currency).label("old_price_cents"))
+        .join_from(Alert, BEST_OFFER, true())
+        .where(build_price_condition(BEST_OFFER, COUNTRY, FIRST_FIRED_AT))
+    ),
+    AlertType.RESTOCK: (
+        select(RESTOCKED_OFFER, NO_OLD_PRICE).join_from(Alert, RESTOCKED_OFFER, true())
+    ),
+    AlertType.RELEASE: select(BEST_OFFER, NO_OLD_PRICE).join_from(Alert, BEST_OFFER, true()),
+}
+
+
+def find_current_offer(
+    session: Session, notification: Notification, country: str, now: datetime
+) -> RowMapping | None:
+    """Return the offer to announce, or None when no offer meets the alert any more."""
+    query = OFFER_QUERIES[notification.type].where(Alert.id == notification.alert_id)
+    parameters = {"country": country, "now": now, "first_fired_at": notification.created_at}
+    return session.connection().execute(query, parameters).mappings().first()
