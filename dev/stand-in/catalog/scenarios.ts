@@ -21,6 +21,9 @@ export const STYLE_CODES = {
   preorder: 'FV5029-108',
 } as const;
 
+/** A feed row without a size. It matches no product, so a scan finds only its title. */
+export const UNMATCHED_ITEM = { barcode: '8400000000017', title: 'Nike Air Max 97 Silver Bullet' };
+
 /** Kerbside: EUR, EU sizes, ships to Spain and not to the UK. */
 export const PRIMARY_SHOP_SLUG = 'kerbside';
 

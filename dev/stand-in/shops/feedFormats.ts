@@ -1,3 +1,4 @@
+import { PRIMARY_SHOP_SLUG, UNMATCHED_ITEM } from '../catalog/scenarios';
 import { escapeMarkup } from '../markup';
 import type { FeedRow } from './feedRows';
 import type { FeedKind, Shop } from './shops';
@@ -74,8 +75,19 @@ function createGoogleRecord(shop: Shop, row: FeedRow): FeedRecord {
 }
 
 function renderGoogleXml(shop: Shop, rows: FeedRow[]): string {
-  const items = rows.map((row) => {
-    const elements = Object.entries(createGoogleRecord(shop, row))
+  const records = rows.map((row) => createGoogleRecord(shop, row));
+  if (shop.slug === PRIMARY_SHOP_SLUG) {
+    records.push({
+      title: UNMATCHED_ITEM.title,
+      gtin: UNMATCHED_ITEM.barcode,
+      price: `190.00 ${shop.currency}`,
+      availability: 'in_stock',
+      google_product_category: CATEGORY_PATHS.sneakers,
+      link: rows[0]?.link ?? '',
+    });
+  }
+  const items = records.map((record) => {
+    const elements = Object.entries(record)
       .filter(([, value]) => value !== '')
       .map(([name, value]) => `<g:${name}>${escapeMarkup(value)}</g:${name}>`);
     return `<item>${elements.join('')}</item>`;

@@ -38,7 +38,8 @@ function generatePriceCents(shop: Shop, product: Product, sizeIndex: number, per
   const isPromoted =
     !isPreorder && hashToUnit(shop.slug, styleCode, period, 'isPromoted') < PROMOTION_PROBABILITY;
   const promotion = isPromoted ? pickItem(PROMOTION_FACTORS, shop.slug, styleCode, period) : 1;
-  const markup = (isPreorder ? 1 : 0.92) + 0.17 * hashToUnit(shop.slug, styleCode, 'markup');
+  const markupLevel = hashToUnit(shop.slug, styleCode, 'markup');
+  const markup = isPreorder ? 1 + 0.1 * markupLevel : 0.88 + 0.26 * markupLevel;
   const pricesBySize = product.category === 'sneakers' && hashToUnit(shop.slug, 'bySize') < 0.4;
   const sizeFactor = pricesBySize
     ? pickItem([0.97, 1, 1, 1.04], shop.slug, styleCode, sizeIndex)

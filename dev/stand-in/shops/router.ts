@@ -9,8 +9,8 @@ import { FEED_FORMATS } from './feedFormats';
 import { getHandle, listFeedRows } from './feedRows';
 import { listOfferSizes, offerChangeSchema, type OfferChange } from './offers';
 import { renderShopPage } from './shopPage';
-import { getFeedUrl, renderShopSettings } from './shopSettings';
 import { findShop, getPeriod, SHOPS } from './shops';
+import { getFeedUrl, renderShopSettings } from './shopSettings';
 
 const HISTORY_DAYS = 90;
 

@@ -1,0 +1,1 @@
+"""Development entry points of the server. Run them as `python -m dev.server`."""
