@@ -16,6 +16,8 @@ from lowtop.shared.logs import configure_logging
 from lowtop.shared.settings import DatabaseSettings, Settings
 from lowtop.shared.tasks import open_task_context
 
+MAX_WEBSOCKET_MESSAGE_BYTES = 16_384
+
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(shop_commands)
 app.add_typer(ingest_commands)
@@ -40,8 +42,14 @@ def serve_api(
 
     from lowtop.main import create_app
 
-    # Uvicorn's access and info logs print query strings, which can hold tokens.
-    uvicorn.run(create_app(Settings()), host=host, port=port, log_level="warning")
+    uvicorn.run(
+        create_app(Settings()),
+        host=host,
+        port=port,
+        # Uvicorn's access and info logs print query strings, which can hold tokens.
+        log_level="warning",
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+    )
 
 
 @app.command("worker")
