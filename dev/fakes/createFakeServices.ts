@@ -4,6 +4,7 @@ import type { PreviewConfig } from '../previewConfig';
 import { createFakeAuthBrowser } from './authBrowser';
 import { createFakeClock } from './clock';
 import { createEmitter } from './emitter';
+import { createFakeImageStore } from './imageStore';
 import { createFakeLocalNotifications } from './localNotifications';
 import { createFakePermission } from './permission';
 import { createFakePushGateway } from './pushGateway';
@@ -60,6 +61,7 @@ export function createFakeServices(config: PreviewConfig & { apiUrl: string }) {
     authBrowser: createFakeAuthBrowser(),
     crashReporter: { recordError: (error: Error) => void errors.push(error), errors },
     fileExporter: { exportFile: async (file: ExportedFile) => void files.push(file), files },
+    imageStore: createFakeImageStore(config.standInUrl),
     system: createFakeSystem(config.locale ?? 'en-ES'),
   };
 }

@@ -97,6 +97,13 @@ export interface FileExporter {
   exportFile(file: ExportedFile): Promise<void>;
 }
 
+/** Durable copies of the recent products' pictures. */
+export interface ImageStore {
+  /** Downloads the missing images of `urls` and deletes all others. It never rejects. */
+  retainImages(urls: string[]): Promise<void>;
+  findLocalUrl(url: string): Promise<string | null>;
+}
+
 export interface DeviceLocale {
   languageCode: string | null;
   regionCode: string | null;
@@ -123,5 +130,6 @@ export interface Services {
   authBrowser: AuthBrowser;
   crashReporter: CrashReporter;
   fileExporter: FileExporter;
+  imageStore: ImageStore;
   system: System;
 }

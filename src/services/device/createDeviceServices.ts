@@ -5,6 +5,7 @@ import { clock } from './clock';
 import { createCrashReporter } from './crashReporter';
 import { fileExporter } from './fileExporter';
 import { haptics } from './haptics';
+import { imageStore } from './imageStore';
 import { links } from './links';
 import { createLocalNotifications } from './localNotifications';
 import { network } from './network';
@@ -28,6 +29,7 @@ export function createDeviceServices(apiUrl: string): Services {
     authBrowser,
     crashReporter: createCrashReporter(),
     fileExporter,
+    imageStore,
     system,
   };
 }

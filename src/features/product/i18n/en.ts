@@ -1,1 +1,79 @@
-export const en = {} as const;
+export const en = {
+  buy: 'Buy',
+  buyFor: 'Buy for {{price}}',
+  buyAt: 'Buy at {{shop}} for {{price}}',
+  notify: 'Notify me',
+  compare: 'Compare',
+  colourways: 'Colourways',
+  releaseDate: 'Release date',
+  otherCountry: '{{message}}, for delivery to {{country}}',
+  missingSize: 'No shop lists {{size}} for this one. Prices are for any size.',
+  disclosure:
+    'Shop links may earn us a commission. It never changes the order of the shops or the price you pay. The shop handles payment, delivery and returns. Lowtop is not affiliated with the brands shown.',
+  share: {
+    label: 'Share',
+    message: '{{name}}: {{price}} at {{shop}}',
+    failure: "Couldn't share. Try again.",
+  },
+  scanned: {
+    size: 'The box you scanned is {{size}}',
+    ownSize: 'The box you scanned is {{size}}, your size',
+    showOwnSize: 'Show my {{size}}',
+  },
+  best: {
+    inSize: 'Best price in {{size}}',
+    anySize: 'Best price in any size',
+    unconverted: "Price in the shop's currency",
+    low: '90-day low',
+    shopPrice: 'The shop charges {{price}}',
+  },
+  stock: { in_stock: 'In stock', low: 'Low stock', preorder: 'Pre-order', sold_out: 'Sold out' },
+  delivery: {
+    free: 'Free delivery',
+    cost: '+ {{cost}} delivery',
+    unpublished: 'Delivery not published',
+  },
+  unavailable: {
+    size: {
+      title: '{{size}} is sold out everywhere',
+      message: 'Try the nearest sizes, or get an alert when it is back.',
+    },
+    unlistedSize: {
+      title: 'No shop lists {{size}}',
+      message: 'Try the nearest sizes, or get an alert when one does.',
+    },
+    product: { title: 'Sold out everywhere', message: 'Get an alert when it is back in stock.' },
+    country: {
+      title: 'No shop delivers this to {{country}}',
+      message: 'Get an alert when one does, or try another country.',
+    },
+  },
+  shops: {
+    title: 'Shops',
+    country: 'Delivering to {{country}}. Change country',
+    changeCountry: 'Change country',
+    order: 'Cheapest first · best price checked {{time}}',
+    checked: 'Checked {{time}}',
+    none: 'No shop that delivers to {{country}} has {{size}} in stock.',
+    showAll: 'Show all {{total}} shops',
+    showFewer: 'Show fewer shops',
+    expandHint: "Shows this shop's price in every size",
+  },
+  history: {
+    title: 'Price history',
+    period: '90 days · {{size}}',
+    chart: 'Price history, between {{low}} and {{high}}',
+    today: 'Today',
+    noOffer: 'No offer',
+    low: 'Low',
+    average: 'Average',
+    high: 'High',
+    emptyTitle: 'No prices in the last 90 days',
+    emptyMessage: 'The chart starts on the first day that a shop has it in stock.',
+  },
+  notFound: {
+    title: "We couldn't find this product",
+    message: 'The link may be out of date. Search by name or style code.',
+    action: 'Search',
+  },
+} as const;

@@ -1,1 +1,5 @@
-export const en = {} as const;
+export const en = {
+  title: 'Recent',
+  clear: 'Clear recent products',
+  cleared: 'Recent products cleared',
+} as const;

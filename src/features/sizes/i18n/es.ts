@@ -2,4 +2,90 @@ import type { Translation } from '@/i18n/Translation';
 
 import type { en } from './en';
 
-export const es: Translation<typeof en> = {};
+export const es: Translation<typeof en> = {
+  size: 'Talla',
+  any: 'Todas',
+  anySize: 'Cualquier talla',
+  oneSize: 'Talla única',
+  yourSize: 'Tu talla',
+  system: 'Sistema de tallas',
+  chartGender: 'Tallaje',
+  gender: { men: 'Hombre', women: 'Mujer', kids: 'Niños' },
+  genderedSize: {
+    men: '{{size}} de hombre',
+    women: '{{size}} de mujer',
+    kids: '{{size}} infantil',
+  },
+  setSize: 'Elegir mi talla',
+  changeSize: 'Cambiar mi talla',
+  form: {
+    title: 'Tu talla',
+    subtitle: 'Todos los precios se ajustan a ella',
+    shoes: 'Calzado',
+    shoeSize: 'Talla de calzado',
+    clothing: 'Ropa',
+    clothingSize: 'Talla de ropa',
+    hint: 'Elige la talla que sueles usar. La convertimos con la tabla de cada marca.',
+    converted: 'Convertimos tu {{size}} con la tabla de cada marca.',
+    unchanged: 'Tu talla sigue siendo la {{size}} hasta que elijas otra.',
+  },
+  explanation: {
+    notSet: 'Elige tu talla una vez y todos los precios se ajustarán a ella.',
+    clothing: 'Tu talla es la {{size}}.',
+    oneSize: 'Es de talla única.',
+    converted: 'Tu {{size}} es una {{converted}} en {{brand}}.',
+    otherGender: 'Tu {{size}} es una {{converted}} en {{brand}}, es decir, una {{label}}.',
+    nearest: '{{brand}} no tiene la {{size}}. La más cercana es la {{converted}}.',
+    repeated: 'Tu {{size}} es tanto la {{first}} como la {{second}} en {{brand}}.',
+    approximate: 'Tu {{size}} es más o menos una {{converted}}. No tenemos tabla de esta marca.',
+    notInChart: 'Tu {{size}} no está en esta tabla de {{brand}}.',
+    kidsOnly: 'Son tallas infantiles, así que tu talla no se aplica.',
+    adultsOnly: 'Son tallas de adulto, así que tu talla no se aplica.',
+  },
+  charts: {
+    title: 'Guía de tallas',
+    section: 'Sección',
+    sections: { table: 'Tabla', converter: 'Convertir', measuring: 'Medir' },
+    brand: 'Marca',
+    otherBrands: 'Otras marcas',
+    clothing: 'Ropa',
+    change: 'Cambiar',
+    cm: 'cm',
+    lengthNote: 'Los cm son la longitud impresa en la etiqueta, no la de tu pie.',
+    genericNote: 'Aproximado: la talla US y UK más común entre marcas para cada talla EU.',
+    clothingNote:
+      'Solo es orientativo. Cada marca talla distinto, así que comparamos la ropa por letra.',
+    emptyTitle: 'Aún no hay tablas de tallas',
+    emptyMessage: 'Aparecerán aquí en cuanto se publiquen.',
+  },
+  converter: {
+    sourceBrand: 'Marca que uso',
+    sourceSize: 'Talla que uso',
+    targetBrand: '¿Cuál es en…?',
+    prompt: 'Elige la talla que usas para convertirla.',
+    result: '{{size}} en {{brand}}',
+    source: 'En {{brand}} es {{sizes}}.',
+    length: 'Para la misma longitud de etiqueta ({{cm}} cm), prueba la {{size}} en {{brand}}.',
+    noMatch: 'No está en esta tabla',
+  },
+  measuring: {
+    title: 'Cómo medirte',
+    illustration: 'Un pie sobre una hoja de papel, medido del talón al dedo más largo',
+    wall: {
+      title: 'Ponte de pie sobre una hoja',
+      text: 'Apoya el talón en la pared. Mídete al final del día, con los calcetines que vayas a usar.',
+    },
+    mark: {
+      title: 'Marca el dedo más largo',
+      text: 'Carga el peso en el pie y mantén el lápiz recto. Hazlo con los dos pies.',
+    },
+    length: {
+      title: 'Mide de la pared a la marca',
+      text: 'Quédate con el pie más largo. Entre dos tallas, elige la mayor.',
+    },
+    label: {
+      title: 'Mira un par que te quede bien',
+      text: 'Los cm de su lengüeta son la mejor referencia para las tablas. Suelen ser algo más que tu pie.',
+    },
+  },
+};

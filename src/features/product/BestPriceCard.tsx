@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme/tokens';
+
+import type { Listing } from './listings';
+import type { Selection } from './selection';
+import { useListingText } from './useListingText';
+
+export function BestPriceCard({ selection, listing }: { selection: Selection; listing: Listing }) {
+  const { t } = useTranslation('product');
+  const text = useListingText(listing);
+  const { ranking, sizeLabel } = selection;
+  // A price with no recent exchange rate cannot be compared, so it is never called the best.
+  const heading =
+    ranking.bestPriceCents === null
+      ? t('best.unconverted')
+      : t(sizeLabel ? 'best.inSize' : 'best.anySize', { size: sizeLabel });
+
+  return (
+    <Card accessible testID="best-price" style={styles.card}>
+      <View style={styles.line}>
+        <Text variant="caption" color="textSecondary" style={styles.text}>
+          {heading}
+        </Text>
+        {ranking.history.isAtLow && (
+          <Badge tone="success" icon="trending-down" label={t('best.low')} />
+        )}
+      </View>
+      <View style={styles.line}>
+        <Text variant="price">{text.price}</Text>
+        <View style={styles.shop}>
+          <Text variant="bodyStrong" align="right">
+            {listing.shop.name}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="right">
+            {text.delivery}
+          </Text>
+        </View>
+      </View>
+      {(text.shopPrice !== null || text.stockColor !== 'success') && (
+        <View style={styles.line}>
+          <Text variant="captionStrong" color={text.stockColor}>
+            {text.stock}
+          </Text>
+          {text.shopPrice && (
+            <Text variant="caption" color="textSecondary" style={styles.text}>
+              {t('best.shopPrice', { price: text.shopPrice })}
+            </Text>
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xxs, paddingVertical: spacing.md },
+  line: {
+    minHeight: 20,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  text: { flexShrink: 1 },
+  shop: { flexGrow: 1, flexBasis: 90 },
+});

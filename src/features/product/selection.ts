@@ -1,0 +1,43 @@
+import { formatSize, type SizeSystem } from '@/features/sizes/formatSize';
+import type { Schemas } from '@/services/api/types';
+
+import {
+  findBestListing,
+  findPreferredSize,
+  findSize,
+  type Listing,
+  listListings,
+} from './listings';
+
+/** A size key, null for any size, or undefined for the user's own size. */
+export type SizeChoice = string | null | undefined;
+
+/** A product as the page shows it: in one size, or in any size when `sizeKey` is null. */
+export interface Selection {
+  product: Schemas['ProductDetail'];
+  system: SizeSystem;
+  sizeKey: string | null;
+  sizeLabel: string | null;
+  ranking: Schemas['Ranking'];
+  listings: Listing[];
+  bestListing: Listing | undefined;
+}
+
+/** A chosen size that the product does not have selects any size. */
+export function buildSelection(
+  product: Schemas['ProductDetail'],
+  choice: SizeChoice,
+  system: SizeSystem,
+): Selection {
+  const size = choice === undefined ? findPreferredSize(product) : findSize(product, choice);
+  const sizeKey = size?.key ?? null;
+  return {
+    product,
+    system,
+    sizeKey,
+    sizeLabel: size ? formatSize(size, system, product.sizes) : null,
+    ranking: size?.ranking ?? product.anySize,
+    listings: listListings(product, sizeKey),
+    bestListing: findBestListing(product, sizeKey),
+  };
+}

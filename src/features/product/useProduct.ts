@@ -1,0 +1,97 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ProductSnapshot } from '@/features/recent/productSnapshot';
+import { useStoredProduct } from '@/features/recent/useStoredProduct';
+import { ONE_SIZE_KEY } from '@/features/sizes/formatSize';
+import { getSizePreferenceKey, useSizePreference } from '@/features/sizes/useSizePreference';
+import { ApiError } from '@/services/api/ApiError';
+import type { Schemas } from '@/services/api/types';
+import { useApi } from '@/services/api/useApi';
+import { useServices } from '@/services/ServicesContext';
+import { usePriceParameters } from '@/stores/preferencesStore';
+
+/** A weak signal can recover without any connectivity event. */
+const RECOVERY_INTERVAL_MS = 15_000;
+
+function isNotFoundError(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.code === 'product_not_found' || error.code === 'validation_failed')
+  );
+}
+
+function getDisplayedProduct(
+  { product, sizePreferenceKey }: ProductSnapshot,
+  currentPreferenceKey: string,
+  oneSizeLabel: string,
+): Schemas['ProductDetail'] {
+  return {
+    ...product,
+    sizes: product.sizes.map((size) =>
+      size.key === ONE_SIZE_KEY ? { ...size, label: oneSizeLabel } : size,
+    ),
+    // A copy that was resolved for another preference does not know the user's size.
+    preferredSizeKeys:
+      sizePreferenceKey === currentPreferenceKey ? product.preferredSizeKeys : null,
+  };
+}
+
+/**
+ * A product with its offers in every size. `data` is the copy among the recent products until a
+ * request succeeds; `error` then tells why it is old, and `dataUpdatedAt` since when.
+ */
+export function useProduct(productId: string | undefined) {
+  const { t } = useTranslation('sizes');
+  const api = useApi();
+  const { clock, network } = useServices();
+  const parameters = usePriceParameters();
+  const sizePreferenceKey = getSizePreferenceKey(useSizePreference());
+  const stored = useStoredProduct(productId);
+
+  const { data, error, errorUpdateCount, isFetching, isPending, refetch } = useQuery({
+    queryKey: ['product', productId, parameters],
+    queryFn: async ({ signal }): Promise<ProductSnapshot> => ({
+      product: await api.get('/products/{product_id}', {
+        path: { product_id: productId ?? '' },
+        query: parameters,
+        signal,
+      }),
+      fetchedAt: clock.now().getTime(),
+      sizePreferenceKey,
+    }),
+    enabled: productId !== undefined,
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.error && (state.data ?? stored.data) ? RECOVERY_INTERVAL_MS : false,
+  });
+
+  // Only a failed request proves an outage, so losing the connection triggers one.
+  useEffect(() => {
+    if (productId === undefined) return;
+    return network.subscribe((isOnline) => void (isOnline || refetch()));
+  }, [network, productId, refetch]);
+
+  // A query without data forgets its error while it retries, but the stored copy is still old.
+  const [lastError, setLastError] = useState(error);
+  if (error && error !== lastError) setLastError(error);
+  const isRetrying = isPending && errorUpdateCount > 0;
+
+  const isNotFound = isNotFoundError(error);
+  const snapshot = isNotFound ? undefined : (data ?? stored.data);
+  const visibleError = snapshot && isRetrying ? lastError : error;
+  return {
+    data: snapshot ? getDisplayedProduct(snapshot, sizePreferenceKey, t('oneSize')) : undefined,
+    dataUpdatedAt: snapshot?.fetchedAt ?? 0,
+    // Withheld until storage was read, so that an error view does not flash before the copy.
+    error: !snapshot && stored.isLoading ? null : visibleError,
+    /** The server's response for the current preferences, once there is one. */
+    fetchedSnapshot: data,
+    isFetching,
+    isNotFound,
+    refetch,
+  };
+}
+
+export type ProductQuery = ReturnType<typeof useProduct>;
