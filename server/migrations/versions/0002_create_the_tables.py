@@ -24,7 +24,7 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("summary", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
-        sa.Column("cover_path", sa.Text(), nullable=True),
+        sa.Column("cover_url", sa.Text(), nullable=True),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
@@ -235,6 +235,13 @@ def upgrade() -> None:
         sa.Column("cm", sa.Text(), nullable=True),
         sa.Column("is_bundled", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("chart_id", "size_key", name=op.f("pk_size_chart_rows")),
+    )
+    op.create_table(
+        "staff_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_staff_sessions")),
     )
     op.create_table(
         "unmatched_barcodes",
@@ -819,6 +826,7 @@ def upgrade() -> None:
             "reason",
             sa.Enum(
                 "price_drop",
+                "cheaper_than_last_seen",
                 "release",
                 "restock",
                 "liked_brand",
@@ -960,6 +968,7 @@ def downgrade() -> None:
     op.drop_table("account_sessions")
     op.drop_table("users")
     op.drop_table("unmatched_barcodes")
+    op.drop_table("staff_sessions")
     op.drop_table("size_chart_rows")
     op.drop_table("shops")
     op.drop_table("search_terms")
