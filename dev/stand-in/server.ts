@@ -1,10 +1,10 @@
+import express, { type ErrorRequestHandler } from 'express';
 import { EventEmitter, once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-
-import express, { type ErrorRequestHandler } from 'express';
 import { z } from 'zod';
 
+import { createArtworkRouter } from './artwork';
 import { getMadridDay } from './calendar';
 import { findProduct } from './catalog/products';
 import { STYLE_CODES } from './catalog/scenarios';
@@ -69,6 +69,7 @@ function createApp(context: StandInContext, mailRouter: express.Router) {
     response.send(renderIllustration(product.silhouette, product.colourway));
   });
   app.use(createShopsRouter(context));
+  app.use('/artwork', createArtworkRouter());
   app.use('/mail', mailRouter);
   app.use('/push', createPushRouter(context));
   app.use('/identity', createIdentityRouter(context));

@@ -19,10 +19,18 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 URL_PREFIX = "/uploads/"
 FILE_NAME_PATTERN = r"[0-9a-f]{32}\.webp"
 IMAGE_PATH_PATTERN = re.compile(URL_PREFIX + FILE_NAME_PATTERN)
+HTTP_URL = re.compile(r"https?://[^\s/]\S*", re.IGNORECASE)
 
 
 class InvalidImageError(ValueError):
     """The message is shown to staff."""
+
+
+def resolve_image_url(source: str, public_url: str) -> str | None:
+    """Return the absolute URL of an upload's path or an http(s) URL, and None for anything else."""
+    if IMAGE_PATH_PATTERN.fullmatch(source):
+        return public_url + source
+    return source if HTTP_URL.fullmatch(source) else None
 
 
 def encode_image(content: bytes) -> bytes:

@@ -11,7 +11,7 @@ from typing import Literal
 from markdown_it import MarkdownIt
 from markdown_it.tree import SyntaxTreeNode
 
-from lowtop.modules.articles.images import IMAGE_PATH_PATTERN
+from lowtop.modules.articles.images import HTTP_URL, resolve_image_url
 from lowtop.modules.articles.schemas import (
     Block,
     DividerBlock,
@@ -24,7 +24,6 @@ from lowtop.modules.articles.schemas import (
 from lowtop.modules.offers.schemas import PricedProduct
 
 PRODUCT_REFERENCE = re.compile(r"\[\[([^\[\]\n]{1,60})\]\]")
-HTTP_URL = re.compile(r"https?://[^\s/]\S*", re.IGNORECASE)
 BULLET = "•"
 
 _PARSER = MarkdownIt("commonmark", {"html": False})
@@ -150,8 +149,7 @@ class _BlockBuilder:
         return spans
 
     def _attach_image(self, source: str, description: str) -> None:
-        url = self.public_url + source if IMAGE_PATH_PATTERN.fullmatch(source) else source
-        if HTTP_URL.fullmatch(url):
+        if url := resolve_image_url(source, self.public_url):
             self.attachments.append(ImageBlock(url=url, description=description))
 
 

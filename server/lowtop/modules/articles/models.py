@@ -17,8 +17,8 @@ class Article(Base):
     summary: Mapped[str]
     # Markdown.
     body: Mapped[str]
-    # The result of `images.save_image`.
-    cover_path: Mapped[str | None]
+    # An http(s) URL, or a path that `images.save_image` returned.
+    cover_url: Mapped[str | None]
     # Null for a draft. In the future for a scheduled article.
     published_at: Mapped[datetime | None] = mapped_column(index=True)
     updated_at: Mapped[datetime]

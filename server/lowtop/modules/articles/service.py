@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from lowtop.modules.articles.images import resolve_image_url
 from lowtop.modules.articles.markdown import build_blocks, list_product_references
 from lowtop.modules.articles.models import Article
 from lowtop.modules.articles.schemas import ArticleSummary, Block
@@ -58,7 +59,7 @@ def build_summary(article: Article, public_url: str) -> ArticleSummary:
         slug=article.slug,
         title=article.title,
         summary=article.summary,
-        cover_url=public_url + article.cover_path if article.cover_path else None,
+        cover_url=resolve_image_url(article.cover_url or "", public_url),
         published_at=article.published_at or article.updated_at,
         reading_minutes=max(1, ceil(len(article.body.split()) / WORDS_PER_MINUTE)),
     )
