@@ -8,7 +8,7 @@ from fastapi import APIRouter, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy import text
 
-from lowtop.modules.admin.router import router as admin_router
+from lowtop.modules.admin.app import mount_console
 from lowtop.modules.alerts.router import router as alerts_router
 from lowtop.modules.articles.router import router as articles_router
 from lowtop.modules.auth.request_limits import add_request_limits
@@ -59,7 +59,6 @@ ROUTERS = (
     releases_router,
     articles_router,
     auth_router,
-    admin_router,
 )
 
 
@@ -89,6 +88,7 @@ def create_routes() -> FastAPI:
 def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
     app = create_routes()
     app.state.context = AppContext(settings, clock)
+    mount_console(app)
     add_error_handlers(app)
     add_request_limits(app)
     app.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=4)
