@@ -1,6 +1,7 @@
 """Determines whose size chart a row uses."""
 
 import re
+from functools import lru_cache
 
 from lowtop.modules.ingest.parsing.text import split_words
 from lowtop.modules.sizes.schemas import Gender
@@ -14,7 +15,7 @@ _WORDS_BY_GENDER = {
 _GENDER_BY_WORD = {
     word: gender for gender, words in _WORDS_BY_GENDER.items() for word in words.split()
 }
-_GENDER_BY_INITIAL = {"f": Gender.WOMEN, "w": Gender.WOMEN, "m": Gender.MEN}
+_WORD_BY_INITIAL = {"f": "female", "w": "women", "m": "male"}
 
 # Titles use a narrower vocabulary, since colourways have names such as "Spider-Man" and "Kid Cudi".
 _TITLE_MARKERS = {
@@ -34,9 +35,7 @@ _TITLE_PATTERNS = {
 def parse_gender(title: str, gender: str, age_group: str, *category_texts: str) -> Gender | None:
     """Return the gender that the row states, or None if it states none or is unisex."""
     title_genders = {key for key, pattern in _TITLE_PATTERNS.items() if pattern.search(title)}
-    column_genders = _find_genders(gender)
-    if initial_gender := _GENDER_BY_INITIAL.get(gender.lower()):
-        column_genders.add(initial_gender)
+    column_genders = _find_genders(_WORD_BY_INITIAL.get(gender.lower(), gender))
     if Gender.KIDS in title_genders | column_genders | _find_genders(age_group):
         return Gender.KIDS
     for genders in (title_genders, column_genders, *map(_find_genders, category_texts)):
@@ -53,5 +52,6 @@ def remove_gender_markers(title: str) -> str:
     return title
 
 
-def _find_genders(text: str) -> set[Gender]:
-    return {_GENDER_BY_WORD[word] for word in split_words(text) if word in _GENDER_BY_WORD}
+@lru_cache(maxsize=1024)
+def _find_genders(text: str) -> frozenset[Gender]:
+    return frozenset(_GENDER_BY_WORD[word] for word in split_words(text) if word in _GENDER_BY_WORD)

@@ -50,7 +50,8 @@ def parse_listing(
     has_kids_size: bool,
 ) -> Listing:
     """Parse the row's raw values. Raises `RowRejectedError` for a product that is not listed."""
-    title, colourway, tags = clean_text(title), clean_text(colourway), clean_text(tags)
+    title = clean_text(title)[: limits.MAX_TITLE_LENGTH]
+    colourway, tags = clean_text(colourway)[: limits.MAX_TITLE_LENGTH], clean_text(tags)
     category, product_type = clean_text(category), clean_text(product_type)
     if not build_text_key(title):
         raise RowRejectedError(IssueCode.MISSING_TITLE, "The row has no title.")

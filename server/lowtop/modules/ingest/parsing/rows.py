@@ -74,6 +74,12 @@ class RowParser:
         if isinstance(row, MalformedRow):
             _add_malformed_row(row, chunk)
             return
+        if len("".join(row[1:])) > limits.MAX_ROW_VALUES_LENGTH:
+            message = f"The row's values exceed {limits.MAX_ROW_VALUES_LENGTH:,} characters."
+            _add_malformed_row(
+                MalformedRow(row.row_number, message, [row.barcode, row.link]), chunk
+            )
+            return
         barcode = _parse_row_barcode(row, chunk)
         if _NOT_NEW.match(row.condition):
             message = f"The condition is {quote_value(row.condition)}; only new items are listed."

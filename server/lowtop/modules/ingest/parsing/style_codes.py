@@ -80,9 +80,10 @@ def remove_size_suffix(value: str, size: str, *, is_title: bool = False) -> str:
     In a title the size must follow punctuation or a word such as `Size`: `Kayano 14` in size 14
     keeps its number.
     """
+    if not value or not size:
+        return value
     text = value.rstrip(") ")
-    suffix = text[-len(size) :]
-    if not size or suffix.replace(",", ".").upper() != size.replace(",", ".").upper():
+    if text[-len(size) :].replace(",", ".").upper() != size.replace(",", ".").upper():
         return value
     head = text[: -len(size)][-200:]
     lead_in = _SIZE_LEAD_IN.search(head)

@@ -3,14 +3,18 @@
 import html
 import re
 import unicodedata
+from functools import lru_cache
 
 from lowtop.modules.ingest import limits
 
 _UNPRINTABLE = re.compile("[\x00-\x1f\x7f-\x9f\u200b-\u200f\u202a-\u202e\ufeff\ud800-\udfff®™]")
+_WORD = re.compile(r"[^\W_]+")
+_ACCENT_OR_APOSTROPHE = re.compile("[\u0300-\u036f'’]")
 _NULL_VALUES = frozenset(["n/a", "#n/a", "na", "null", "none", "nan", "-", "unknown", "undefined"])
 _HTTP_URL = re.compile(r"https?://[\w\[][^\s/?#]*(?:[/?#].*)?", re.IGNORECASE)
 
 
+@lru_cache(maxsize=1024)
 def clean_text(value: str) -> str:
     """Decode HTML entities and collapse whitespace. A null marker such as `N/A` becomes empty."""
     text = _UNPRINTABLE.sub(" ", html.unescape(value[: limits.MAX_TEXT_LENGTH]))
@@ -20,8 +24,9 @@ def clean_text(value: str) -> str:
 
 def split_words(value: str) -> list[str]:
     """Return the words of `value` in lower case, without accents and apostrophes."""
-    decomposed = unicodedata.normalize("NFKD", value.casefold())
-    return re.findall(r"[^\W_]+", re.sub("[\u0300-\u036f'’]", "", decomposed))
+    return _WORD.findall(
+        _ACCENT_OR_APOSTROPHE.sub("", unicodedata.normalize("NFKD", value.casefold()))
+    )
 
 
 def build_text_key(value: str) -> str:

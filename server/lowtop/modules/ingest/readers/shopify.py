@@ -76,7 +76,7 @@ def _build_product_row(product: dict[str, Any], site_url: str) -> RawRow:
         brand=_get_text(product, "vendor"),
         style_code=labelled_code[1].rstrip(".") if labelled_code else "",
         product_type=_get_text(product, "product_type"),
-        tags=f"{handle},{tag_text}",
+        tags=f"{handle},{tag_text[: limits.MAX_TEXT_LENGTH]}",
         link=f"{site_url.rstrip('/')}/products/{path}" if handle else "",
         image=_get_text(images[0], "src") if images else "",
         group_id=_get_text(product, "id"),
