@@ -89,7 +89,8 @@ def main() -> None:
         if not error.title.endswith("Settings"):
             raise
         problems = [
-            f"{item.field.upper()}: {item.message}" for item in list_field_errors(error.errors())
+            f"{item.field.upper()}: {item.message}".removeprefix(": ")
+            for item in list_field_errors(error.errors())
         ]
         exit_with_error("Invalid environment. " + "; ".join(problems))
     except OperationalError as error:

@@ -9,6 +9,7 @@ import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from lowtop.shared.errors import ErrorBody, build_error_response
+from lowtop.shared.redaction import redact_personal_data
 
 logger = structlog.get_logger()
 
@@ -21,6 +22,7 @@ def configure_logging() -> None:
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
             structlog.processors.format_exc_info,
+            redact_personal_data,
             structlog.processors.JSONRenderer(),
         ],
         logger_factory=lambda *_arguments: structlog.WriteLogger(sys.stderr),
