@@ -256,9 +256,6 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
-            "has_merged_device", sa.Boolean(), server_default=sa.text("false"), nullable=False
-        ),
-        sa.Column(
             "category",
             sa.Enum("sneakers", "clothing", name="category", native_enum=False, length=32),
             nullable=True,
@@ -307,6 +304,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("dropped_saved_item_count", sa.Integer(), nullable=False),
+        sa.Column("dropped_alert_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_account_sessions_user_id"), ondelete="CASCADE"
         ),
