@@ -19,6 +19,7 @@ from lowtop.modules.auth.schemas import (
     SignInMethods,
 )
 from lowtop.modules.auth.sign_in_limits import SignInRateLimit
+from lowtop.modules.auth.user_router import router as user_router
 from lowtop.shared.dependencies import AppSettings, DbSession, Now
 from lowtop.shared.errors import ApiError
 
@@ -72,6 +73,7 @@ def renew_session(
     return sessions.renew_session(session, settings, grant.refresh_token, now)
 
 
+router.include_router(user_router)
 router.include_router(providers_router)
 router.include_router(pages.router)
 router.include_router(app_links.router)

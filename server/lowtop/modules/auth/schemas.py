@@ -1,4 +1,5 @@
-from typing import Annotated, Literal
+from datetime import datetime
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from email_validator import validate_email
@@ -76,12 +77,31 @@ class IssuedSession(AccessToken):
 class MergeResult(ApiModel):
     dropped_saved_item_count: int
     """How many of the oldest saved items exceeded the limit."""
-    preferences: Preferences
+    dropped_alert_count: int
+    """How many alerts exceeded the limit."""
 
 
 class SignOutRequest(ApiModel):
     new_device_id: UUID
     """An unused device id, which receives a copy of the account's lists."""
+
+
+ExportedRows = list[dict[str, Any]]
+
+
+class DataExport(ApiModel):
+    exported_at: datetime
+    created_at: datetime
+    email: str | None
+    preferences: Preferences
+    saved_items: ExportedRows
+    alerts: ExportedRows
+    notifications: ExportedRows
+    for_you_cards: ExportedRows
+    identities: ExportedRows
+    sessions: ExportedRows
+    push_registration_count: int
+    is_email_opted_out: bool
 
 
 class AuthorizationQuery(BaseModel):

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Text, false
+from sqlalchemy import ForeignKey, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -38,8 +38,6 @@ class User(Base):
     # Verified and lower-case. Only an account has one.
     email: Mapped[str | None] = mapped_column(unique=True)
     created_at: Mapped[datetime]
-    # False until an account's first merge, which gives it that phone's preferences.
-    has_merged_device: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     category: Mapped[Category | None]
     interest: Mapped[Interest | None]
@@ -78,6 +76,7 @@ class AccountSession(Base):
     expires_at: Mapped[datetime]
     # Stored so that a repeated merge returns what the first one did.
     dropped_saved_item_count: Mapped[int] = mapped_column(default=0)
+    dropped_alert_count: Mapped[int] = mapped_column(default=0)
 
 
 class PushRegistration(Base):
