@@ -11,8 +11,8 @@ import { updatePreferences } from '@/stores/preferencesStore';
 import { restoreSession, saveSession } from '@/stores/sessionStore';
 
 import { DEV_API_URL, DEV_STAND_IN_URL } from './addresses';
-import { createPopupAuthBrowser } from './fakes/authBrowser';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import { createPopupAuthBrowser } from './fakes/popupAuthBrowser';
 import { createFakeSecureStorage } from './fakes/secureStorage';
 import { createFakeShopBrowser, openPopup } from './fakes/shopBrowser';
 import type { PreviewConfig } from './previewConfig';
@@ -37,7 +37,10 @@ function createPreviewServices(config: PreviewConfig): FakeServices {
     camera: config.cameraPermission ? fakes.camera : { ...fakes.camera, ...camera },
     secureStorage: createFakeSecureStorage(localStorage),
     shopBrowser: createFakeShopBrowser(openPopup),
-    authBrowser: { ...fakes.authBrowser, ...createPopupAuthBrowser() },
+    authBrowser: {
+      ...fakes.authBrowser,
+      ...createPopupAuthBrowser(config.standInUrl ?? DEV_STAND_IN_URL),
+    },
   };
 }
 

@@ -3,16 +3,15 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LanguageProvider } from '@/i18n/LanguageProvider';
-import { createApiClient } from '@/services/api/createApiClient';
+import { createSessionApiClient } from '@/services/api/createSessionApiClient';
 import { createQueryClient, subscribeToRefetchTriggers } from '@/services/api/queryClient';
 import { ApiContext } from '@/services/api/useApi';
 import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
-import { getSessionHeaders } from '@/stores/sessionStore';
 import { PreferredThemeProvider } from '@/theme/PreferredThemeProvider';
 
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
-  const [api] = useState(() => createApiClient(services.apiUrl, getSessionHeaders));
+  const [api] = useState(() => createSessionApiClient(services));
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => subscribeToRefetchTriggers(services.network), [services]);

@@ -1,6 +1,7 @@
 import { updatePreferences } from '@/stores/preferencesStore';
-import { restoreSession, saveSession, type Session, useSessionStore } from '@/stores/sessionStore';
+import { type Account, restoreSession, saveSession, useSessionStore } from '@/stores/sessionStore';
 
+import { buildAccount } from './authFixtures';
 import { createFakeServices, type FakeServices } from '../dev/fakes/createFakeServices';
 import type { PreviewConfig } from '../dev/previewConfig';
 
@@ -8,7 +9,7 @@ export const TEST_NOW = '2027-01-11T11:00:00Z';
 
 export interface LaunchOptions extends PreviewConfig {
   /** Starts signed in. */
-  account?: Session['account'];
+  account?: Partial<Account> | null;
   /** The services of an earlier launch, to test a restart. Stored data is then left as it is. */
   services?: FakeServices;
 }
@@ -20,6 +21,6 @@ export async function prepareLaunch({ services, account = null, ...config }: Lau
   updatePreferences({ onboardingStatus: 'completed', ...config.preferences });
   await restoreSession(fakes.secureStorage);
   const deviceId = config.deviceId ?? useSessionStore.getState().deviceId;
-  await saveSession(fakes.secureStorage, { deviceId, account });
+  await saveSession(fakes.secureStorage, { deviceId, account: account && buildAccount(account) });
   return fakes;
 }

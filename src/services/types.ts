@@ -78,9 +78,14 @@ export interface ShopBrowser {
   open(url: string): Promise<'returned' | 'failed' | 'busy'>;
 }
 
+export interface AuthorizationGrant {
+  authorizationCode: string;
+  codeVerifier: string;
+}
+
 export interface AuthBrowser {
-  /** Resolves with the URL that the provider redirected to, or null when the user cancelled. */
-  openSession(url: string, redirectUrl: string): Promise<string | null>;
+  /** Runs an OAuth code flow with PKCE. Resolves with null when the user cancels. */
+  authorize(authorizationEndpoint: string): Promise<AuthorizationGrant | null>;
 }
 
 export interface CrashReporter {

@@ -9,13 +9,25 @@ import { readStoredValue, writeStoredValue } from './storedValue';
 const SESSION_KEY = 'session.v1';
 const INSTALL_MARKER_KEY = 'isInstalled';
 
-const sessionSchema = z.object({
-  deviceId: z.string().uuid(),
-  account: z
-    .object({ id: z.string(), email: z.string().nullable(), accessToken: z.string() })
-    .nullable(),
+const accountSchema = z.object({
+  id: z.string(),
+  email: z.string().nullable(),
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  /** The device id after this session. Chosen in advance, so a lost response loses no list. */
+  nextDeviceId: z.string().uuid(),
 });
 
+const sessionSchema = z.object({
+  deviceId: z.string().uuid(),
+  account: accountSchema.nullable(),
+  /** Has tokens and waits for the merge. Until then the user is anonymous. */
+  pendingAccount: accountSchema.optional(),
+  /** The server ended the previous session, and the user did not ask for it. */
+  wasRevoked: z.boolean().optional(),
+});
+
+export type Account = z.infer<typeof accountSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 
 /** Filled by `restoreSession` before the app renders. */
@@ -39,13 +51,24 @@ export async function restoreSession(secureStorage: SecureStorage): Promise<void
   // The iOS keychain outlives an uninstall, so a session without the marker is a stale one.
   const isInstalled = await readStoredValue(INSTALL_MARKER_KEY, 1, z.boolean());
   const session = isInstalled ? parseSession(await secureStorage.getItem(SESSION_KEY)) : null;
-  await saveSession(secureStorage, session ?? { deviceId: createUuid(), account: null });
+  if (session) useSessionStore.setState(session, true);
+  else await startAnonymousSession(secureStorage);
+}
+
+export async function startAnonymousSession(secureStorage: SecureStorage): Promise<void> {
+  await saveSession(secureStorage, { deviceId: createUuid(), account: null });
   await writeStoredValue(INSTALL_MARKER_KEY, 1, true);
 }
 
+export function buildSessionHeaders({ deviceId, account }: Session): Record<string, string> {
+  return {
+    'X-Device-Id': deviceId,
+    ...(account && { Authorization: `Bearer ${account.accessToken}` }),
+  };
+}
+
 export function getSessionHeaders(): Record<string, string> {
-  const { deviceId, account } = useSessionStore.getState();
-  return account ? { Authorization: `Bearer ${account.accessToken}` } : { 'X-Device-Id': deviceId };
+  return buildSessionHeaders(useSessionStore.getState());
 }
 
 /** Identifies whose data a query holds. Include it in the key of every user-data query. */

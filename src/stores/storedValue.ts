@@ -40,3 +40,7 @@ export async function removeStoredValue(key: string): Promise<boolean> {
     return false;
   }
 }
+
+export function clearStoredValues(): Promise<void> {
+  return AsyncStorage.clear();
+}

@@ -1,6 +1,6 @@
 import axios, { isAxiosError, isCancel } from 'axios';
 
-import { convertAxiosError } from './ApiError';
+import { ApiError, convertAxiosError } from './ApiError';
 import type { Method, RequestFunction } from './operationTypes';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -21,10 +21,14 @@ function fillPathTemplate(template: string, parameters: UntypedOptions['path'] =
   );
 }
 
+/** Resolves with true when a request that was refused with `sentHeaders` can be repeated. */
+type SessionRenewer = (sentHeaders: Record<string, string>) => Promise<boolean>;
+
 /** Each method resolves with the response body, or rejects with an `ApiError`. */
 export function createApiClient(
   apiUrl: string,
   getSessionHeaders: () => Record<string, string>,
+  renewSession?: SessionRenewer,
 ): ApiClient {
   const http = axios.create({
     baseURL: apiUrl,
@@ -35,21 +39,33 @@ export function createApiClient(
     transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
   });
 
+  async function sendRequest(method: Method, template: string, options: UntypedOptions) {
+    try {
+      const response = await http.request({
+        method,
+        url: fillPathTemplate(template, options.path),
+        params: options.query,
+        data: options.body,
+        signal: options.signal,
+        headers: options.headers,
+      });
+      return response.data;
+    } catch (error) {
+      throw isAxiosError(error) && !isCancel(error) ? convertAxiosError(error) : error;
+    }
+  }
+
   const createRequestFunction =
     (method: Method) =>
     async (template: string, options: UntypedOptions = {}) => {
+      if (options.headers) return sendRequest(method, template, options);
+      const headers = getSessionHeaders();
       try {
-        const response = await http.request({
-          method,
-          url: fillPathTemplate(template, options.path),
-          params: options.query,
-          data: options.body,
-          signal: options.signal,
-          headers: options.headers ?? getSessionHeaders(),
-        });
-        return response.data;
+        return await sendRequest(method, template, { ...options, headers });
       } catch (error) {
-        throw isAxiosError(error) && !isCancel(error) ? convertAxiosError(error) : error;
+        const isUnauthorized = error instanceof ApiError && error.status === 401;
+        if (!isUnauthorized || !(await renewSession?.(headers))) throw error;
+        return sendRequest(method, template, { ...options, headers: getSessionHeaders() });
       }
     };
 

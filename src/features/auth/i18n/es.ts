@@ -2,4 +2,102 @@ import type { Translation } from '@/i18n/Translation';
 
 import type { en } from './en';
 
-export const es: Translation<typeof en> = {};
+export const es: Translation<typeof en> = {
+  signIn: {
+    title: 'Tu lista, en todos tus móviles',
+    message: 'Inicia sesión y tus guardados, alertas y talla irán contigo. Sin contraseña.',
+    alertTitle: 'Recibe esta alerta por correo',
+    alertMessage: 'Confirma tu dirección y crearemos la alerta al momento. Sin contraseña.',
+    email: 'Correo electrónico',
+    emailPlaceholder: 'tu@ejemplo.com',
+    sendLink: 'Envíame un enlace',
+    or: 'o',
+    apple: 'Continuar con Apple',
+    google: 'Continuar con Google',
+    privacy: 'Solo usamos tu dirección para iniciar sesión y enviarte las alertas que pidas.',
+    unavailableTitle: 'Aún no se puede iniciar sesión',
+    unavailableMessage: 'La búsqueda, los guardados y las alertas funcionan sin cuenta.',
+  },
+  code: {
+    title: 'Mira tu correo',
+    message: 'Toca el enlace o escribe el código que hemos enviado a',
+    label: 'Código de 6 cifras',
+    checking: 'Comprobando el código…',
+    hint: '¿No te llega? Mira en la carpeta de spam.',
+    resend: 'Reenviar correo',
+    resent: 'Te hemos enviado otro correo',
+    changeAddress: 'Usar otra dirección',
+  },
+  link: {
+    confirmTitle: '¿Iniciar sesión en este móvil?',
+    confirmMessage:
+      'Lo que hay guardado aquí pasará a la cuenta. Continúa solo si has pedido tú este enlace.',
+    confirm: 'Iniciar sesión',
+    link_expired: 'Este enlace ha caducado',
+    link_used: 'Este enlace ya se ha usado',
+    link_invalid: 'Este enlace no funciona',
+    resendMessage: 'Cada enlace sirve una vez y dura poco. Podemos enviar otro a {{email}}.',
+    requestMessage: 'Cada enlace sirve una vez y dura poco. Pide uno nuevo.',
+    request: 'Pedir otro enlace',
+  },
+  progress: {
+    title: 'Iniciando sesión…',
+    message: 'Estamos reuniendo tus guardados y tus alertas.',
+    delayedTitle: 'Ya casi está',
+    delayedMessage:
+      'No hemos podido conectar para pasar tu lista. No se pierde nada y lo seguiremos intentando.',
+    signedIn: 'Has entrado como {{email}}',
+    signedInWithoutEmail: 'Has iniciado sesión',
+    switchHint: 'Para usar otra cuenta, cierra antes la sesión en Cuenta.',
+  },
+  errors: {
+    email: 'Escribe una dirección como nombre@ejemplo.com',
+    code_invalid: 'El código no es correcto. Revisa el correo y vuelve a intentarlo.',
+    code_attempts_exceeded: 'Demasiados códigos erróneos. Reenvía el correo para recibir otro.',
+    link_expired: 'El código ha caducado. Reenvía el correo para recibir otro.',
+    link_used: 'El código ya se ha usado. Reenvía el correo para recibir otro.',
+    rate_limited: 'Demasiados intentos. Espera un rato y vuelve a probar.',
+    provider: 'No hemos podido iniciar tu sesión. Vuelve a intentarlo o elige otra opción.',
+  },
+  card: {
+    title: 'Tu lista, en todos tus móviles',
+    message: 'La cuenta es opcional y no necesita contraseña.',
+    revokedTitle: 'Tu sesión se ha cerrado',
+    revokedMessage: 'Vuelve a iniciar sesión para recuperar tus guardados y alertas.',
+    signIn: 'Iniciar sesión',
+    account: 'Tu cuenta',
+    synced: 'Sincronizada entre tus móviles',
+  },
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar sesión?',
+    saved: 'Tus guardados y preferencias se quedan en este móvil.',
+    alerts: 'Las alertas se pausan aquí, para que ninguna llegue dos veces.',
+    account: 'Tu cuenta lo conserva todo para cuando vuelvas.',
+    done: 'Sesión cerrada. Tu lista se queda en este móvil.',
+  },
+  merge: {
+    title: 'Hemos unido tus listas',
+    savedItems_one:
+      'Guardados está lleno: conservamos los productos más recientes y quitamos el más antiguo.',
+    savedItems_other:
+      'Guardados está lleno: conservamos los más recientes y quitamos los {{count}} más antiguos.',
+    alerts_one: 'Has llegado al límite de alertas, así que 1 no se ha conservado.',
+    alerts_other: 'Has llegado al límite de alertas, así que {{count}} no se han conservado.',
+    confirm: 'Entendido',
+  },
+  privacy: {
+    export: 'Exportar mis datos',
+    exportDescription: 'Un archivo con todo lo que guardamos sobre ti',
+    exportFailed: 'No se ha podido compartir el archivo',
+    delete: 'Eliminar mis datos',
+    deleteDescription: 'Guardados, alertas y preferencias',
+    deleteAccountDescription: 'Tu cuenta y todo lo que contiene',
+    deleteTitle: '¿Eliminar tus datos?',
+    deleteLists: 'Tus guardados, alertas y preferencias se borran, aquí y en nuestro servidor.',
+    deleteAccount: 'Tu cuenta se elimina y se cierra la sesión en todos tus móviles.',
+    deleteIsFinal: 'No se puede deshacer.',
+    deleteConfirm: 'Eliminar todo',
+    deleted: 'Tus datos se han eliminado',
+  },
+};

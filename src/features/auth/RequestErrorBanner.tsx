@@ -1,0 +1,8 @@
+import { Banner } from '@/components/Banner';
+
+import { useErrorMessage } from './useErrorMessage';
+
+export function RequestErrorBanner({ error }: { error: Error | null }) {
+  const getErrorMessage = useErrorMessage();
+  return error && <Banner tone="error" icon="alert-circle" message={getErrorMessage(error)} />;
+}
