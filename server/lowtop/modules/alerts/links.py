@@ -1,9 +1,9 @@
 """The links in alert messages."""
 
-import hmac
 from urllib.parse import quote, urlencode
 from uuid import UUID
 
+from lowtop.modules.users.secrets import hash_with_key
 from lowtop.shared.settings import Settings
 
 APP_URL_PREFIX = "lowtop://"
@@ -15,8 +15,7 @@ def build_product_path(product_id: UUID, size_key: str | None) -> str:
 
 
 def sign_unsubscribe_request(settings: Settings, user_id: UUID) -> str:
-    key = settings.secret_key.get_secret_value().encode()
-    return hmac.digest(key, b"unsubscribe:" + user_id.bytes, "sha256")[:16].hex()
+    return hash_with_key(settings, "unsubscribe", str(user_id))
 
 
 def build_unsubscribe_url(settings: Settings, user_id: UUID) -> str:
