@@ -46,15 +46,13 @@ def create_release(session: Session, release: NewRelease, now: datetime) -> Prod
     codes = parse_style_codes(brand, release.style_code).codes
     if release.style_code and not codes:
         raise InvalidStyleCodeError("This does not look like a style code, such as DD1391-100.")
-    brand_key, code_keys = get_brand_key(brand), set(map(normalize_style_code, codes))
-    existing = session.scalar(
-        select(Product)
-        .join(ProductStyleCode)
-        .where(ProductStyleCode.brand == brand_key, ProductStyleCode.code.in_(code_keys))
-    )
-    if existing:
-        name = f"{existing.model} {existing.colourway}".strip()
-        raise InvalidStyleCodeError(f"{name} has this code. Set its release date under Products.")
+    code_keys = set(map(normalize_style_code, codes))
+    for existing in session.scalars(
+        select(Product).join(ProductStyleCode).where(ProductStyleCode.code.in_(code_keys))
+    ):
+        if get_brand_key(existing.brand) == get_brand_key(brand):
+            name = f"{existing.model} {existing.colourway}".strip()
+            raise InvalidStyleCodeError(f"{name} has this code. Set its date under Products.")
 
     is_clothing = release.category == Category.CLOTHING
     charts = load_size_charts(session)
@@ -69,7 +67,7 @@ def create_release(session: Session, release: NewRelease, now: datetime) -> Prod
     session.add(product)
     session.flush()
     session.add_all(
-        ProductStyleCode(code=code, brand=brand_key, product_id=product.id) for code in code_keys
+        ProductStyleCode(code=code, brand=brand, product_id=product.id) for code in code_keys
     )
     return product
 

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/services/api/types';
+import { radius, spacing } from '@/theme/tokens';
+import { getProductName } from '@/utils/getProductName';
+import { useIsNarrow } from '@/utils/useIsNarrow';
+
+import { Card } from './Card';
+import { ProductImage } from './ProductImage';
+import { Skeleton, SkeletonGroup } from './Skeleton';
+import { Text } from './Text';
+
+interface ProductRowProps {
+  product: Schemas['ProductSummary'];
+  /** A line under the name, such as the shop. */
+  detail: string;
+  /** Prices. They form a column at the right, or a line under the name on a narrow screen. */
+  prices?: ReactNode;
+}
+
+/** A product's picture and name, for the inside of a list's card. */
+export function ProductRow({ product, detail, prices }: ProductRowProps) {
+  const isNarrow = useIsNarrow();
+  return (
+    <View style={styles.row}>
+      <ProductImage url={product.imageUrl} category={product.category} style={styles.image} />
+      <View style={styles.texts}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {product.brand}
+        </Text>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          {getProductName(product)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+        {prices && isNarrow && <View style={styles.priceLine}>{prices}</View>}
+      </View>
+      {prices && !isNarrow && <View style={styles.priceColumn}>{prices}</View>}
+    </View>
+  );
+}
+
+export function ProductRowsSkeleton({ count }: { count: number }) {
+  return (
+    <SkeletonGroup style={styles.skeletonRows}>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index} padding={spacing.sm} style={styles.row}>
+          <Skeleton {...styles.image} radius={radius.image} />
+          <View style={[styles.texts, styles.skeletonTexts]}>
+            <Skeleton width="35%" height={10} />
+            <Skeleton width="90%" />
+            <Skeleton width="55%" height={10} />
+          </View>
+          <Skeleton width={56} height={22} style={styles.priceColumn} />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  image: { width: 92, height: 76 },
+  texts: { flex: 1, gap: spacing.xxs },
+  name: { lineHeight: 18 },
+  priceColumn: { alignItems: 'flex-end', gap: spacing.xxs, marginRight: spacing.xs },
+  priceLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  skeletonRows: { gap: spacing.sm },
+  skeletonTexts: { gap: 10 },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatSize } from '@/features/sizes/formatSize';
+import { useFormat } from '@/i18n/useFormat';
+import { useOpenProduct } from '@/navigation/useOpenProduct';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { getProductName } from '@/utils/getProductName';
+
+import type { Deal } from './useDeals';
+
+/** The texts of a deal, and the function that opens its product in the size that has the price. */
+export function useDealPresentation(deal: Deal) {
+  const { t } = useTranslation('deals');
+  const { formatMoney } = useFormat();
+  const openProduct = useOpenProduct();
+  const sizeSystem = usePreferencesStore((preferences) => preferences.sizeSystem);
+
+  const isApproximate = deal.currency !== deal.shopCurrency;
+  const price = formatMoney(deal.newPriceCents, deal.currency, { isApproximate });
+  const oldPrice = formatMoney(deal.oldPriceCents, deal.currency);
+  const percentage = deal.dropPct < 1 ? '<1' : String(Math.round(deal.dropPct));
+  const size =
+    deal.isInRequestedSize || deal.sizeCount === 1
+      ? formatSize(deal.size, sizeSystem)
+      : t('sizeCount', { count: deal.sizeCount });
+  const shopPrice = isApproximate && formatMoney(deal.shopPriceCents, deal.shopCurrency);
+  const detail = [deal.shop.name, shopPrice, size.replaceAll(' ', '\u00a0')]
+    .filter(Boolean)
+    .join(' · ');
+  const name = `${deal.product.brand} ${getProductName(deal.product)}`;
+
+  return {
+    price,
+    oldPrice,
+    detail,
+    drop: deal.dropPct < 1 ? t('smallDrop') : t('drop', { percentage }),
+    accessibilityLabel: t('dealLabel', { name, price, oldPrice, percentage, detail }),
+    openDeal: () => openProduct(deal.product, deal.size.key),
+  };
+}
