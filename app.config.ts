@@ -4,6 +4,10 @@ import { firebaseFiles, isFirebaseConfigured } from './firebase.config';
 
 const APP_ID = process.env.APP_ID ?? 'app.lowtop';
 const CAMERA_USAGE = 'Lowtop uses the camera to read the barcode on a shoe box.';
+const API_URL = process.env.EXPO_PUBLIC_API_URL;
+
+/** The sign-in mail links to the API's host, which serves both platforms' association files. */
+const universalLinkHosts = API_URL?.startsWith('https://') ? [new URL(API_URL).host] : [];
 
 const firebasePlugins: ExpoConfig['plugins'] = [
   '@react-native-firebase/app',
@@ -25,11 +29,18 @@ const config: ExpoConfig = {
   locales: { es: './assets/locales/es.json' },
   ios: {
     bundleIdentifier: APP_ID,
+    associatedDomains: universalLinkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     googleServicesFile: isFirebaseConfigured ? firebaseFiles.ios : undefined,
   },
   android: {
     package: APP_ID,
+    intentFilters: universalLinkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, path: '/auth/email-link' },
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -63,7 +74,7 @@ const config: ExpoConfig = {
     ],
     ...(isFirebaseConfigured ? firebasePlugins : []),
   ],
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, isFirebaseConfigured },
+  extra: { apiUrl: API_URL, isFirebaseConfigured },
 };
 
 export default config;

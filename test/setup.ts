@@ -7,6 +7,7 @@ import { resetPersistedStores } from '@/stores/createPersistedStore';
 
 import { apiStub } from './apiStub';
 import { installPhoneStubs } from './phone';
+import { SocketStub } from './socketStub';
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -21,6 +22,7 @@ timeoutManager.setTimeoutProvider({
 beforeEach(async () => {
   apiStub.reset();
   installPhoneStubs();
+  SocketStub.install();
   hideToast();
   focusManager.setFocused(true);
   onlineManager.setOnline(true);

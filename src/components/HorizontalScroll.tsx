@@ -1,9 +1,14 @@
+import type { Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
 /** A row, such as chips, that scrolls to the screen's edges. Its parent has the gutter padding. */
-export function HorizontalScroll({ style, contentContainerStyle, ...props }: ScrollViewProps) {
+export function HorizontalScroll({
+  style,
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
       horizontal

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useServices } from '@/services/ServicesContext';
 import { createStyles } from '@/theme/createStyles';
 import { motion, radius } from '@/theme/tokens';
 
@@ -15,23 +16,39 @@ interface ProductImageProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Tries `url`, then the copy that is kept for a recent product. `sourceUrl` is null after both. */
+function useImageSource(url: ProductImageProps['url']) {
+  const { imageStore } = useServices();
+  // Naming the URL that failed keeps the fallback out of recycled list rows.
+  const [fallback, setFallback] = useState<{ failedUrl: string; localUrl: string | null }>();
+  const hasFailed = fallback !== undefined && fallback.failedUrl === url;
+
+  const handleError = async () => {
+    if (!url) return;
+    setFallback({
+      failedUrl: url,
+      localUrl: hasFailed ? null : await imageStore.findLocalUrl(url),
+    });
+  };
+  return { sourceUrl: hasFailed ? fallback.localUrl : url, handleError };
+}
+
 /** A decorative picture contained in its tile, with a drawing for a missing or dead link. */
 export function ProductImage({ url, category = 'sneakers', style }: ProductImageProps) {
   const styles = useStyles();
-  // Storing the URL rather than a flag keeps a failure out of recycled list rows.
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const { sourceUrl, handleError } = useImageSource(url);
 
   return (
     <View aria-hidden style={[styles.tile, style]}>
       <View style={styles.frame}>
-        {url && url !== failedUrl ? (
+        {sourceUrl ? (
           <Image
-            source={url}
-            recyclingKey={url}
+            source={sourceUrl}
+            recyclingKey={sourceUrl}
             contentFit="contain"
             cachePolicy="memory-disk"
             transition={motion.fadeDurationMs}
-            onError={() => setFailedUrl(url)}
+            onError={handleError}
             style={StyleSheet.absoluteFill}
           />
         ) : (

@@ -14,16 +14,15 @@ import { Text } from './Text';
 const IMAGE_ASPECT_RATIO = 1.3;
 
 interface ProductTileProps {
-  product: Pick<
-    Schemas['PricedProduct'],
-    'brand' | 'model' | 'colourway' | 'category' | 'imageUrl' | 'bestOffer'
-  >;
+  product: Schemas['PricedProduct'];
+  /** Follows the brand, such as a style code. */
+  caption?: string | null;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A product with its best price, for a two-column grid. */
-export function ProductTile({ product, onPress, style }: ProductTileProps) {
+export function ProductTile({ product, caption, onPress, style }: ProductTileProps) {
   const { t } = useTranslation();
   const { formatOfferPrice } = useFormat();
   const { bestOffer } = product;
@@ -33,7 +32,7 @@ export function ProductTile({ product, onPress, style }: ProductTileProps) {
       <ProductImage url={product.imageUrl} category={product.category} style={styles.image} />
       <View style={styles.texts}>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {product.brand}
+          {caption ? `${product.brand} · ${caption}` : product.brand}
         </Text>
         <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {getProductName(product)}
@@ -47,7 +46,7 @@ export function ProductTile({ product, onPress, style }: ProductTileProps) {
           </View>
         ) : (
           <Text variant="label" color="textSecondary">
-            {t('noOffers')}
+            {t(product.isSizeApplied ? 'notInYourSize' : 'noOffers')}
           </Text>
         )}
       </View>

@@ -22,7 +22,7 @@ export function RowGroup({ title, footnote, children }: PropsWithChildren<RowGro
           {title}
         </Text>
       )}
-      <Card padding={0}>
+      <Card padding={0} style={styles.card}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider inset={spacing.md} />}
@@ -41,5 +41,6 @@ export function RowGroup({ title, footnote, children }: PropsWithChildren<RowGro
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
+  card: { overflow: 'hidden' },
   note: { paddingHorizontal: spacing.xs },
 });

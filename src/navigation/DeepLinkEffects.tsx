@@ -1,37 +1,39 @@
-import { type NavigationAction, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/services/ServicesContext';
 
-import { getLinkAction } from './deepLinks';
+import { type DeepLink, parseDeepLink } from './deepLinks';
 
 /**
- * Opens links and notification taps. One that arrives before `canNavigate` waits for it, which
- * React Navigation's own linking does not do.
+ * Opens links and notification taps. One that arrives before the tabs are mounted waits for them,
+ * which React Navigation's own linking does not do. `rootRouteName` is undefined until it is ready.
  */
-export function DeepLinkEffects({ canNavigate }: { canNavigate: boolean }) {
+export function DeepLinkEffects({ rootRouteName }: { rootRouteName: string | undefined }) {
   const navigation = useNavigation();
-  const { links, localNotifications } = useServices();
-  const [latestAction, setLatestAction] = useState<NavigationAction | null>(null);
-  const dispatchedActionRef = useRef<NavigationAction | null>(null);
+  const { apiUrl, links, localNotifications } = useServices();
+  const [latestLink, setLatestLink] = useState<DeepLink | null>(null);
+  const openedLinkRef = useRef<DeepLink | null>(null);
 
   useEffect(() => {
     const queueUrl = (url: string | null) => {
-      const action = url && getLinkAction(url);
-      if (action) setLatestAction(action);
+      const link = url && parseDeepLink(url, apiUrl);
+      if (link) setLatestLink(link);
     };
     const subscriptions = [links, localNotifications].map((source) => {
       void source.getInitialUrl().then(queueUrl);
       return source.onOpenUrl(queueUrl);
     });
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [links, localNotifications]);
+  }, [apiUrl, links, localNotifications]);
 
   useEffect(() => {
-    if (!canNavigate || !latestAction || latestAction === dispatchedActionRef.current) return;
-    dispatchedActionRef.current = latestAction;
-    navigation.dispatch(latestAction);
-  }, [canNavigate, latestAction, navigation]);
+    if (!rootRouteName || !latestLink || latestLink === openedLinkRef.current) return;
+    // A returning user signs in from onboarding, so that link cannot wait for its end.
+    if (rootRouteName !== 'Tabs' && latestLink.screenName !== 'EmailLink') return;
+    openedLinkRef.current = latestLink;
+    navigation.dispatch(latestLink.action);
+  }, [latestLink, navigation, rootRouteName]);
 
   return null;
 }

@@ -13,6 +13,7 @@ import { AlertsEffects } from '@/features/alerts/AlertsEffects';
 import { AuthEffects } from '@/features/auth/AuthEffects';
 import { PreferencesEffects } from '@/features/preferences/PreferencesEffects';
 import { RecommendationsEffects } from '@/features/recommendations/RecommendationsEffects';
+import { SavedEffects } from '@/features/saved/SavedEffects';
 import { ScheduleEffects } from '@/features/scheduling/ScheduleEffects';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -23,15 +24,14 @@ export function NavigationRoot() {
   const { colors, isDark } = useTheme();
   const navigationRef = useNavigationContainerRef();
   const isSheetOpen = useOpenSheetCount((count) => count > 0);
-  const [areTabsMounted, setAreTabsMounted] = useState(false);
-  const checkTabsMounted = () =>
-    setAreTabsMounted(navigationRef.getRootState()?.routes[0]?.name === 'Tabs');
+  const [rootRouteName, setRootRouteName] = useState<string>();
+  const updateRootRouteName = () => setRootRouteName(navigationRef.getRootState()?.routes[0]?.name);
 
   return (
     <NavigationContainer
       ref={navigationRef}
-      onReady={checkTabsMounted}
-      onStateChange={checkTabsMounted}
+      onReady={updateRootRouteName}
+      onStateChange={updateRootRouteName}
       theme={{
         ...DefaultTheme,
         dark: isDark,
@@ -42,10 +42,11 @@ export function NavigationRoot() {
         <View style={styles.screens} aria-hidden={isSheetOpen}>
           <StackNavigator />
         </View>
-        <DeepLinkEffects canNavigate={areTabsMounted} />
+        <DeepLinkEffects rootRouteName={rootRouteName} />
         <AuthEffects />
         <PreferencesEffects />
         <RecommendationsEffects />
+        {rootRouteName === 'Tabs' && <SavedEffects />}
         <ScheduleEffects />
         <AlertsEffects />
       </BottomSheetModalProvider>

@@ -36,15 +36,28 @@ const screens: PathConfigMap<StackParamList> = {
   EmailLink: 'auth/email-link',
 };
 
-/** Returns null for a URL that is malformed or names no screen, such as a sign-in callback. */
-export function getLinkAction(url: string): NavigationAction | null {
-  if (!url.startsWith(LINK_PREFIX)) return null;
+export interface DeepLink {
+  screenName: string;
+  action: NavigationAction;
+}
+
+/**
+ * Accepts `lowtop://` URLs and universal links under `apiUrl`. Returns null for one that is
+ * malformed or names no screen, such as a sign-in callback.
+ */
+export function parseDeepLink(url: string, apiUrl: string): DeepLink | null {
+  const prefix = [LINK_PREFIX, apiUrl.replace(/\/?$/, '/')].find((other) => url.startsWith(other));
+  if (!prefix) return null;
   try {
-    const state = getStateFromPath<StackParamList>(url.slice(LINK_PREFIX.length), { screens });
-    const hasRepeatedParameter =
-      state && Object.values(findFocusedRoute(state)?.params ?? {}).some(Array.isArray);
-    if (!state || hasRepeatedParameter) return null;
-    return getActionFromState(state, { screens }) ?? null;
+    const state = getStateFromPath<StackParamList>(url.slice(prefix.length), { screens });
+    const route = state && findFocusedRoute(state);
+    const action = state && getActionFromState(state, { screens });
+    if (!route || !action) return null;
+    // A repeated or empty query parameter parses as an array or null, which no screen expects.
+    const hasInvalidParameter = Object.values(route.params ?? {}).some(
+      (value) => typeof value === 'object',
+    );
+    return hasInvalidParameter ? null : { screenName: route.name, action };
   } catch {
     return null;
   }

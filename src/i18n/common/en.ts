@@ -10,6 +10,7 @@ export const en = {
   undo: 'Undo',
   soldOut: 'Sold out',
   noOffers: 'No offers',
+  notInYourSize: 'Not in your size',
   shopCount_one: '{{count}} shop',
   shopCount_other: '{{count}} shops',
   category: { all: 'All', sneakers: 'Sneakers', clothing: 'Clothing' },

@@ -8,6 +8,7 @@ import { readStoredValue, writeStoredValue } from '@/stores/storedValue';
 interface OfflineQueryOptions<Data> {
   queryKey: QueryKey;
   queryFn: QueryFunction<Data>;
+  refetchOnMount?: boolean | 'always';
   /** One stored result per `name`. Raise `version` when the shape of `Data` changes. */
   storage: { name: string; version: number; schema: z.ZodType<Data, z.ZodTypeDef, unknown> };
 }
@@ -16,12 +17,12 @@ interface OfflineQueryOptions<Data> {
  * `useQuery`, with the current user's last result kept on the phone. `data` is the stored result
  * until a request succeeds; `error` then tells why it is old, and `dataUpdatedAt` since when.
  */
-export function useOfflineQuery<Data>({ queryKey, queryFn, storage }: OfflineQueryOptions<Data>) {
+export function useOfflineQuery<Data>({ storage, ...queryOptions }: OfflineQueryOptions<Data>) {
   const userKey = useUserKey();
   const { version } = storage;
   const storageKey = `lastResult.${storage.name}`;
 
-  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({ queryKey, queryFn });
+  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery(queryOptions);
   const stored = useQuery({
     queryKey: [storageKey, userKey],
     queryFn: () =>

@@ -1,1 +1,28 @@
-export const en = {} as const;
+export const en = {
+  title: 'Saved',
+  products: 'Products',
+  edit: 'Edit',
+  editProducts: 'Edit saved products',
+  showAll: 'Show all {{total}}',
+  showFewer: 'Show fewer',
+  save: 'Save',
+  unsave: 'Remove from Saved',
+  removeItem: 'Remove {{name}}',
+  added: 'Added to Saved',
+  removed: 'Removed from Saved',
+  full: 'Saved is full (50). Remove one first.',
+  savedAt: 'Saved at {{price}}',
+  savedOn: 'Saved on {{date}}',
+  noChange: 'No change',
+  lowerBy: '{{amount}} less than when saved',
+  higherBy: '{{amount}} more than when saved',
+  empty: {
+    title: 'Nothing saved yet',
+    message: 'Tap the bookmark on a product to see here when it gets cheaper.',
+    action: 'Find a pair',
+  },
+  signIn: {
+    title: 'Keep your list on any phone',
+    message: 'Sign in to take your products and alerts with you. No password needed.',
+  },
+} as const;

@@ -1,0 +1,47 @@
+import { describeVariants, STYLE_CODES, test } from '../support';
+import { saveProducts } from '../support/savedItems';
+
+const { adidas, deadImage, longName, singleShop, sixtyShops, soldOut, typical } = STYLE_CODES;
+
+describeVariants(() => {
+  test('products', async ({ app, backend, capture, page, t }) => {
+    await saveProducts(app, backend, [adidas, deadImage, longName]);
+    await saveProducts(app, backend, [soldOut, sixtyShops, singleShop, typical], '42');
+    await backend.changeOffer({ styleCode: typical, priceCents: 7995 });
+    await backend.changeOffer({ styleCode: singleShop, priceCents: 10500 });
+    await app.open('saved');
+    await page.getByText('7/50').waitFor();
+    await capture('list');
+
+    await page.getByRole('button', { name: t('saved:editProducts') }).click();
+    await page.getByRole('button', { name: t('saved:removeItem', { name: 'Air Force' }) }).click();
+    await page.getByText(t('saved:removed')).waitFor();
+    await capture('editing-with-undo');
+
+    await app.setOffline(true);
+    await app.restart('saved');
+    await page
+      .getByRole('button', { name: t('retry') })
+      .first()
+      .waitFor();
+    await capture('offline');
+  });
+
+  test('without products', async ({ app, capture, page, t }) => {
+    const resumeRequests = await app.stallRequests(/^\/saved-items$/);
+    await app.open('saved');
+    await page.getByRole('heading', { name: t('saved:products') }).waitFor();
+    await capture('loading');
+
+    await resumeRequests();
+    const stopFailing = await app.failRequests(/^\/saved-items$/);
+    await app.restart('saved');
+    await page.getByRole('heading', { name: t('failure.server.title') }).waitFor();
+    await capture('error');
+
+    await stopFailing();
+    await page.getByRole('button', { name: t('retry') }).click();
+    await page.getByText(t('saved:empty.title')).waitFor();
+    await capture('empty');
+  });
+});

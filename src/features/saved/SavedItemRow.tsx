@@ -1,0 +1,152 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Badge } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
+import { PressableScale } from '@/components/PressableScale';
+import { ProductImage } from '@/components/ProductImage';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { formatSize } from '@/features/sizes/formatSize';
+import { useFormat } from '@/i18n/useFormat';
+import { useOpenProduct } from '@/navigation/useOpenProduct';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { createStyles } from '@/theme/createStyles';
+import { radius, spacing } from '@/theme/tokens';
+import { getProductName } from '@/utils/getProductName';
+
+import { PriceChangeBadge } from './PriceChangeBadge';
+import type { SavedItem } from './savedItemSchema';
+
+const IMAGE_SIZE = { width: 68, height: 56 };
+const REMOVE_ACTION_WIDTH = 68;
+
+interface SavedItemRowProps {
+  item: SavedItem;
+  /** Shows the remove button, which a swipe otherwise reveals. */
+  isEditing: boolean;
+  onRemove: () => void;
+}
+
+function useItemDescription({
+  size,
+  savedPriceCents,
+  savedShopPrice,
+  savedAt,
+  currency,
+}: SavedItem) {
+  const { t } = useTranslation('saved');
+  const { formatDate, formatMoney } = useFormat();
+  const sizeSystem = usePreferencesStore((preferences) => preferences.sizeSystem);
+  const isApproximate = savedShopPrice?.currency !== currency;
+  const savedText =
+    savedPriceCents === null
+      ? t('savedOn', { date: formatDate(savedAt) })
+      : t('savedAt', { price: formatMoney(savedPriceCents, currency, { isApproximate }) });
+  return size ? `${formatSize(size, sizeSystem)} · ${savedText}` : savedText;
+}
+
+function CurrentPrice({ item: { bestOffer, priceChangeCents, currency } }: { item: SavedItem }) {
+  const { t } = useTranslation();
+  const { formatOfferPrice } = useFormat();
+  if (!bestOffer) return <Badge label={t('soldOut')} />;
+  return (
+    <>
+      <Text variant="subtitle">{formatOfferPrice(bestOffer)}</Text>
+      {priceChangeCents !== null && (
+        <PriceChangeBadge changeCents={priceChangeCents} currency={currency} />
+      )}
+    </>
+  );
+}
+
+export function SavedItemRow({ item, isEditing, onRemove }: SavedItemRowProps) {
+  const { t } = useTranslation('saved');
+  const styles = useStyles();
+  const openProduct = useOpenProduct();
+  const description = useItemDescription(item);
+  const { product } = item;
+  const name = getProductName(product);
+  const removeButton = (
+    <IconButton
+      icon="trash-outline"
+      variant="plain"
+      iconColor="error"
+      label={t('removeItem', { name })}
+      onPress={onRemove}
+    />
+  );
+
+  return (
+    <Swipeable
+      enabled={!isEditing}
+      overshootRight={false}
+      childrenContainerStyle={styles.foreground}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.swipeAction}>
+          {removeButton}
+        </View>
+      )}
+    >
+      <PressableScale
+        pressedScale={0.99}
+        onPress={() => openProduct(product, item.size?.key)}
+        style={styles.row}
+        testID="saved-item"
+      >
+        <ProductImage url={product.imageUrl} category={product.category} style={IMAGE_SIZE} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        </View>
+        {!isEditing && (
+          <View style={styles.price}>
+            <CurrentPrice item={item} />
+          </View>
+        )}
+      </PressableScale>
+      {isEditing && <View style={styles.editAction}>{removeButton}</View>}
+    </Swipeable>
+  );
+}
+
+export function SavedItemRowSkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Skeleton {...IMAGE_SIZE} radius={radius.image} />
+      <View style={[styles.texts, styles.skeletonTexts]}>
+        <Skeleton width="80%" />
+        <Skeleton width="55%" height={10} />
+      </View>
+      <Skeleton width={56} height={18} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  foreground: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: spacing.md,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  skeletonTexts: { gap: spacing.sm },
+  price: { maxWidth: '40%', alignItems: 'flex-end', gap: spacing.xxs },
+  editAction: { marginRight: spacing.sm },
+  swipeAction: {
+    width: REMOVE_ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.errorSubtle,
+  },
+}));
