@@ -1,1 +1,48 @@
-export const en = {} as const;
+export const en = {
+  subtitle: 'New today in {{size}}',
+  subtitleAnySize: 'New today, in any size',
+  position: '{{position}} of {{total}}',
+  progress: 'Offers answered',
+  like: 'Like',
+  pass: 'Pass',
+  openShop: 'Open shop',
+  undo: 'Undo last answer',
+  editChoices: 'Change my choices',
+  oldPrice: 'Was {{price}}',
+  reason: {
+    price_drop: 'Price drop from {{brand}}, which you follow',
+    cheaper_than_last_seen: 'Cheaper than when you last saw it',
+    release: 'New from {{brand}}, which you follow',
+    restock: 'Restock from {{brand}}, which you follow',
+    liked_brand: "Because you've been into {{brand}}",
+    followed_brand: 'Because you follow {{brand}}',
+  },
+  badge: {
+    drop: '−{{percent}}%',
+    dropToday: '−{{percent}}% today',
+    release: 'New release',
+    restock: 'Back in stock',
+  },
+  stock: { in_stock: 'in stock', low: 'low stock', sold_out: 'sold out', preorder: 'pre-order' },
+  prompt: {
+    title: 'Your daily stack is waiting',
+    message: 'Tell us what you like, and get 20 new offers a day in your size.',
+    action: 'Set my preferences',
+  },
+  empty: {
+    title: 'Nothing new today',
+    message:
+      'Your brands have no new offers in your size and country. Follow a few more to fill your stack.',
+    action: 'Follow more brands',
+  },
+  finished: {
+    title: 'Come back tomorrow.',
+    message_one: "You've seen today's offer. Your answer shapes the next stack.",
+    message_other: "You've seen all {{count}} offers. Your answers shape the next stack.",
+    likes: "Today's likes",
+    likeCount_one: '{{count}} offer',
+    likeCount_other: '{{count}} offers',
+    noLikesTitle: 'No likes today',
+    noLikesMessage: 'Not your style? Other brands may suit you better.',
+  },
+} as const;

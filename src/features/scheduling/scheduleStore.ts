@@ -1,0 +1,22 @@
+import { z } from 'zod/v3';
+
+import { createPersistedStore } from '@/stores/createPersistedStore';
+
+const scheduleSchema = z.object({
+  /** What was last given to the phone, nearest first, after the triggers that recently elapsed. */
+  triggers: z.array(z.object({ id: z.string(), channelId: z.string(), fireAtMs: z.number() })),
+  /** The last known list, which stands until the alerts have loaded. */
+  releaseReminders: z.array(
+    z.object({ productId: z.string(), productName: z.string(), releaseDate: z.string() }),
+  ),
+  /** The stack at whose end the 20:00 notification was offered. */
+  promptDate: z.string().nullable(),
+  promptAnswer: z.enum(['accepted', 'declined']).nullable(),
+});
+
+export const useScheduleStore = createPersistedStore<z.infer<typeof scheduleSchema>>({
+  name: 'notificationSchedule',
+  version: 1,
+  schema: scheduleSchema,
+  initialState: { triggers: [], releaseReminders: [], promptDate: null, promptAnswer: null },
+});
