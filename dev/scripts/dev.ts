@@ -6,6 +6,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { EXPO_ENVIRONMENT } from './expoEnvironment';
 import { PORTS } from './ports';
 import { checkPortsAreFree, checkServerPackages, getLanAddress } from './prerequisites';
 import { getServerEnvironment, PYTHON_PATH, REPOSITORY_ROOT, STAFF_EMAIL } from './serverProcess';
@@ -77,7 +78,11 @@ async function runDevelopmentStack(): Promise<void> {
       { command: `exec ${python} -m dev.server worker`, env: serverEnvironment },
       {
         command: `exec expo start dev --dev-client --port ${PORTS.EXPO_PORT} ${options.lan ? '--lan' : '--localhost'}`,
-        env: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_PUBLIC_STAND_IN_URL: standIn.url },
+        env: {
+          ...EXPO_ENVIRONMENT,
+          EXPO_PUBLIC_API_URL: apiUrl,
+          EXPO_PUBLIC_STAND_IN_URL: standIn.url,
+        },
       },
     ],
     // Raw mode gives Expo the terminal, for its QR code and shortcuts.

@@ -5,6 +5,7 @@ import psycopg
 import structlog
 import typer
 import uvicorn
+from pydantic import ValidationError
 from sqlalchemy import make_url
 
 from lowtop.cli import exit_with_error
@@ -57,7 +58,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
 def start_worker() -> None:
     """Run the worker."""
     hide_info_logs()
-    with open_task_context(clock=AdjustableClock()) as context:
+    with open_task_context() as context:
         run_worker(context)
 
 
@@ -78,3 +79,9 @@ except psycopg.OperationalError as error:
     )
 except psycopg.errors.InsufficientPrivilege:
     exit_with_error("The role in DATABASE_URL needs CREATEDB: run `ALTER ROLE <role> CREATEDB`.")
+except ValidationError as error:
+    if error.title != DatabaseSettings.__name__:
+        raise
+    exit_with_error(
+        "DATABASE_URL is invalid: write it as postgresql://user:password@host:5432/name."
+    )

@@ -5,10 +5,9 @@ from datetime import date, datetime, time
 from pydantic import BaseModel, TypeAdapter
 from rich.console import Console
 from rich.progress import track
-from sqlalchemy import exists, select, text
+from sqlalchemy import select, text
 
 from lowtop.migration import migrate_database
-from lowtop.modules.articles.models import Article
 from lowtop.modules.shops.models import Shop
 from lowtop.modules.shops.service import record_feed_success
 from lowtop.shared.clock import MADRID
@@ -53,7 +52,8 @@ def replay_feeds(session_factory: SessionFactory, stand_in_url: str, now: dateti
 
     with session_factory.begin() as session:
         # Each shop's current feed equals the last one that was replayed.
-        for shop in session.scalars(select(Shop).where(Shop.slug.in_({f.shop for f in history}))):
+        demo_slugs = {feed.shop for feed in history}
+        for shop in session.scalars(select(Shop).where(Shop.slug.in_(demo_slugs))):
             record_feed_success(shop, now)
         session.execute(text("ANALYZE"))
 
@@ -69,7 +69,6 @@ def seed_database(database_url: str, stand_in_url: str, now: datetime) -> None:
             import_shops_and_rates(session, stand_in_url, now)
         replay_feeds(session_factory, stand_in_url, now)
         with session_factory.begin() as session:
-            if not session.scalar(select(exists().select_from(Article))):
-                seed_content(session, now, stand_in_url)
+            seed_content(session, now, stand_in_url)
     finally:
         engine.dispose()

@@ -63,10 +63,17 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     { timeout: WORKER_SETUP_TIMEOUT_MS },
   ],
 
-  app: async ({ backend, page }, provide) => {
+  app: async ({ backend, page }, provide, testInfo) => {
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
     await provide(await PreviewApp.create(page, backend));
+    if (testInfo.status !== testInfo.expectedStatus && !page.isClosed()) {
+      // The error boundary catches a render error, so only the crash reporter has it.
+      const reportedStacks = await page.evaluate(
+        () => globalThis.lowtopFakes?.crashReporter.errors.map((error) => error.stack) ?? [],
+      );
+      errors.push(...reportedStacks.map((stack) => new Error(`The app reported: ${stack}`)));
+    }
     await page.context().unrouteAll({ behavior: 'ignoreErrors' });
     if (errors[0]) {
       throw errors[0];

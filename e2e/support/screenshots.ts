@@ -21,13 +21,17 @@ function listColorSchemes(width: number, language: string) {
 }
 
 async function waitForPaint(page: Page): Promise<void> {
-  await page.waitForFunction(
-    () =>
+  await page.waitForFunction(() => {
+    // Images load lazily, so one that is off screen never completes.
+    const isOnScreen = ({ top, right, bottom, left }: DOMRect) =>
+      bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+    return (
       document.fonts.status === 'loaded' &&
       Array.from(document.images).every(
-        (image) => image.complete || image.getBoundingClientRect().top > innerHeight,
-      ),
-  );
+        (image) => image.complete || !isOnScreen(image.getBoundingClientRect()),
+      )
+    );
+  });
   await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
+import { EXPO_ENVIRONMENT } from '../../dev/scripts/expoEnvironment';
 import { REPOSITORY_ROOT } from '../../dev/scripts/serverProcess';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist');
@@ -15,7 +16,7 @@ export default async function servePreview() {
   }
   execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', 'dist', 'dev'], {
     cwd: REPOSITORY_ROOT,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const server = express().use(express.static(OUTPUT_DIRECTORY)).listen(0, '127.0.0.1');
