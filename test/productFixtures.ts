@@ -1,4 +1,8 @@
+import type { ProductSnapshot } from '@/features/recent/productSnapshot';
+import { saveSnapshot } from '@/features/recent/recentStorage';
+import { getSizePreferenceKey } from '@/features/sizes/useSizePreference';
 import type { Schemas } from '@/services/api/types';
+import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { buildProductSummary, buildShop, buildSizeLabels } from './fixtures';
 
@@ -100,4 +104,18 @@ export function buildProductDetail(
     barcodes: [{ code: '00197597036953', sizeKey: '43' }],
     ...overrides,
   };
+}
+
+/** Puts `product` among the recent products, as fetched at 09:30 on the test day with no size set. */
+export function storeRecentProduct(
+  product = buildProductDetail(),
+  overrides: Partial<ProductSnapshot> = {},
+): Promise<void> {
+  const sizePreferenceKey = getSizePreferenceKey(usePreferencesStore.getInitialState());
+  return saveSnapshot({
+    product,
+    fetchedAt: Date.parse('2027-01-11T08:30:00Z'),
+    sizePreferenceKey,
+    ...overrides,
+  });
 }

@@ -26,9 +26,14 @@ export function BestPriceCard({ selection, listing }: { selection: Selection; li
         <Text variant="caption" color="textSecondary" style={styles.text}>
           {heading}
         </Text>
-        {ranking.history.isAtLow && (
-          <Badge tone="success" icon="trending-down" label={t('best.low')} />
-        )}
+        <View style={styles.badges}>
+          {ranking.history.isAtLow && (
+            <Badge tone="success" icon="trending-down" label={t('best.low')} />
+          )}
+          {(text.stockTone !== 'success' || !ranking.history.isAtLow) && (
+            <Badge tone={text.stockTone} label={text.stock} />
+          )}
+        </View>
       </View>
       <View style={styles.line}>
         <Text variant="price">{text.price}</Text>
@@ -41,17 +46,10 @@ export function BestPriceCard({ selection, listing }: { selection: Selection; li
           </Text>
         </View>
       </View>
-      {(text.shopPrice !== null || text.stockColor !== 'success') && (
-        <View style={styles.line}>
-          <Text variant="captionStrong" color={text.stockColor}>
-            {text.stock}
-          </Text>
-          {text.shopPrice && (
-            <Text variant="caption" color="textSecondary" style={styles.text}>
-              {t('best.shopPrice', { price: text.shopPrice })}
-            </Text>
-          )}
-        </View>
+      {text.shopPrice && (
+        <Text variant="caption" color="textSecondary">
+          {t('best.shopPrice', { price: text.shopPrice })}
+        </Text>
       )}
     </Card>
   );
@@ -67,6 +65,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.xs },
   text: { flexShrink: 1 },
-  shop: { flexGrow: 1, flexBasis: 90 },
+  shop: { flexGrow: 1, flexBasis: 80 },
 });

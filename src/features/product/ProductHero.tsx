@@ -14,6 +14,7 @@ import { getProductName } from '@/utils/getProductName';
 import { HEADER_HEIGHT } from './ProductHeader';
 
 const MAX_IMAGE_HEIGHT = 220;
+const MAX_HEADING_LENGTH = 44;
 
 interface ProductHeroProps {
   /** Undefined while a link that has no preview is loading. */
@@ -25,7 +26,7 @@ interface ProductHeroProps {
 export function ProductHero({ product, trailing }: ProductHeroProps) {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + HEADER_HEIGHT;
-  const height = Math.min(useWindowDimensions().height * 0.24, MAX_IMAGE_HEIGHT);
+  const height = Math.min(useWindowDimensions().height * 0.23, MAX_IMAGE_HEIGHT);
 
   return (
     <>
@@ -37,7 +38,7 @@ export function ProductHero({ product, trailing }: ProductHeroProps) {
             style={[styles.image, { height }]}
           />
         ) : (
-          <View style={[styles.image, { height }]} />
+          <View style={[styles.image, styles.emptyImage, { height }]} />
         )}
       </View>
       <View style={styles.titleLine}>
@@ -46,7 +47,10 @@ export function ProductHero({ product, trailing }: ProductHeroProps) {
             <Text variant="caption" color="textSecondary" selectable>
               {[product.brand, product.styleCode].filter(Boolean).join(' · ')}
             </Text>
-            <Text variant="heading" role="heading">
+            <Text
+              variant={getProductName(product).length > MAX_HEADING_LENGTH ? 'section' : 'heading'}
+              role="heading"
+            >
               {getProductName(product)}
             </Text>
           </View>
@@ -75,6 +79,7 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.imageBackground,
   },
+  emptyImage: { backgroundColor: isDark ? colors.input : colors.imageBackground },
   titleLine: {
     flexDirection: 'row',
     alignItems: 'center',

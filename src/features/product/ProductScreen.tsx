@@ -1,9 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { cloneElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
@@ -34,10 +36,11 @@ import { useProductPageState } from './useProductPageState';
 
 export function ProductScreen({ route, navigation }: StackScreenProps<'Product'>) {
   const { t } = useTranslation('product');
+  const { t: translateSize } = useTranslation('sizes');
   const styles = useStyles();
   const queryClient = useQueryClient();
   const openShop = useOpenShop();
-  const [page, updatePage] = useProductPageState(route.params);
+  const { page, updatePage, openColourway } = useProductPageState(route.params);
   const [isSizeSheetOpen, setIsSizeSheetOpen] = useState(false);
   const query = useProduct(page.productId);
   const product = query.data;
@@ -51,6 +54,7 @@ export function ProductScreen({ route, navigation }: StackScreenProps<'Product'>
   useRecordRecentProduct(page.productId, query);
   useLiveUpdates([productId], refreshPrices);
   const refreshControl = useRefreshControl(refreshPrices);
+  const progressViewOffset = useSafeAreaInsets().top;
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
@@ -76,7 +80,8 @@ export function ProductScreen({ route, navigation }: StackScreenProps<'Product'>
     );
   }
 
-  const selection = product && buildSelection(product, page.sizeChoice, page.system);
+  const selection = product && buildSelection(translateSize, product, page.sizeChoice, page.system);
+  const { previousColourway } = page;
   const sizeKey = selection?.sizeKey ?? null;
   const chooseSize = (sizeChoice: SizeChoice) => updatePage({ sizeChoice, isScanned: false });
   const buyListing = (listing: Listing) =>
@@ -104,7 +109,7 @@ export function ProductScreen({ route, navigation }: StackScreenProps<'Product'>
       <Animated.ScrollView
         onScroll={handleScroll}
         scrollEventThrottle={16}
-        refreshControl={refreshControl}
+        refreshControl={refreshControl && cloneElement(refreshControl, { progressViewOffset })}
       >
         <ProductHero
           product={summary}
@@ -124,21 +129,24 @@ export function ProductScreen({ route, navigation }: StackScreenProps<'Product'>
                 selection={selection}
                 onSizeChange={chooseSize}
                 onSystemChange={(system) => updatePage({ system })}
-                onColourwayChange={({ id, colourway, imageUrl }) => {
-                  const { brand, model } = selection.product;
-                  updatePage({
-                    productId: id,
-                    preview: { brand, model, colourway, imageUrl },
-                    isScanned: false,
-                  });
-                }}
+                onColourwayChange={(colourway) => openColourway(selection.product, colourway)}
                 onEditPreference={() => setIsSizeSheetOpen(true)}
                 onBuy={buyListing}
               />
             </>
           )}
           {!selection && query.error && (
-            <ErrorState error={query.error} onRetry={query.refetch} isCompact />
+            <View>
+              <ErrorState error={query.error} onRetry={query.refetch} isCompact />
+              {previousColourway && (
+                <Button
+                  variant="text"
+                  size="small"
+                  label={t('previousColourway', { colourway: previousColourway.preview.colourway })}
+                  onPress={() => updatePage({ ...previousColourway, previousColourway: undefined })}
+                />
+              )}
+            </View>
           )}
           {!selection && !query.error && <ProductSkeleton />}
         </View>

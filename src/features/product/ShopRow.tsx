@@ -7,10 +7,11 @@ import { FadeInView } from '@/components/FadeInView';
 import { Icon } from '@/components/Icon';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
+import { tones } from '@/components/tones';
 import { formatSize } from '@/features/sizes/formatSize';
 import { useFormat } from '@/i18n/useFormat';
 import { createStyles } from '@/theme/createStyles';
-import { radius, spacing } from '@/theme/tokens';
+import { dimensions, radius, spacing } from '@/theme/tokens';
 
 import { formatSizeRanges } from './formatSizeRanges';
 import type { Listing } from './listings';
@@ -18,8 +19,8 @@ import type { Selection } from './selection';
 import { useListingText } from './useListingText';
 
 const MONOGRAM_SIZE = 36;
-const MIN_WIDTH_FOR_MONOGRAM = 370;
-const MIN_WIDTH_FOR_COLUMNS = 300;
+/** Below this width, in unscaled points, a row drops its monogram and puts the price above Buy. */
+const MIN_WIDTH_FOR_COLUMNS = 360;
 
 interface ShopRowProps {
   listing: Listing;
@@ -48,6 +49,24 @@ export function ShopRow({ listing, selection, onBuy }: ShopRowProps) {
     .filter(({ status }) => status !== 'sold_out')
     .map(({ key }) => key);
 
+  const titleColor = isSoldOut ? 'textSecondary' : 'text';
+
+  const price = (
+    <Text variant="subtitle" color={titleColor}>
+      {text.price}
+    </Text>
+  );
+  const shopPrice = text.shopPrice && (
+    <Text variant="caption" color="textSecondary">
+      {text.shopPrice}
+    </Text>
+  );
+  const stock = (
+    <Text variant="captionStrong" color={tones[text.stockTone].foreground}>
+      {text.stock}
+    </Text>
+  );
+
   return (
     <View testID="shop-row" style={styles.row}>
       <View style={styles.summary}>
@@ -58,68 +77,59 @@ export function ShopRow({ listing, selection, onBuy }: ShopRowProps) {
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.details}
         >
-          {width / fontScale >= MIN_WIDTH_FOR_MONOGRAM && (
+          {!isStacked && (
             <View aria-hidden style={styles.monogram}>
               <Text variant="captionStrong">{getMonogram(listing.shop.name)}</Text>
             </View>
           )}
           <View style={styles.texts}>
-            <View style={!isStacked && styles.line}>
-              <Text
-                variant="bodyStrong"
-                color={isSoldOut ? 'textSecondary' : 'text'}
-                style={styles.shrinking}
-              >
-                {listing.shop.name}
-              </Text>
-              <Text variant="subtitle" color={isSoldOut ? 'textSecondary' : 'text'}>
-                {text.price}
-              </Text>
-            </View>
-            <View style={!isStacked && styles.line}>
-              <Text variant="caption" color="textSecondary" style={styles.shrinking}>
-                {text.delivery}
-              </Text>
-              <Text variant="captionStrong" color={text.stockColor}>
-                {text.stock}
-              </Text>
-            </View>
-            <View style={!isStacked && styles.line}>
-              {!isSoldOut && (
-                <View style={styles.sizes}>
-                  <Text
-                    variant="caption"
-                    color="textSecondary"
-                    numberOfLines={1}
-                    style={styles.shrinking}
-                  >
-                    {formatSizeRanges(selection.product.sizes, availableKeys, selection.system)}
-                  </Text>
-                  <Icon
-                    name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                    size={12}
-                    color="textSecondary"
-                  />
-                </View>
-              )}
-              {text.shopPrice && (
-                <Text variant="caption" color="textSecondary">
-                  {text.shopPrice}
+            <Text variant="bodyStrong" color={titleColor}>
+              {listing.shop.name}
+            </Text>
+            {isStacked && stock}
+            <Text variant="caption" color="textSecondary">
+              {text.delivery}
+            </Text>
+            {!isSoldOut && (
+              <View style={styles.sizes}>
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  numberOfLines={1}
+                  style={styles.ranges}
+                >
+                  {formatSizeRanges(selection.product.sizes, availableKeys, selection.system)}
                 </Text>
-              )}
-            </View>
+                <Icon
+                  name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                  size={12}
+                  color="textSecondary"
+                />
+              </View>
+            )}
           </View>
+          {!isStacked && (
+            <View style={styles.prices}>
+              {price}
+              {shopPrice}
+              {stock}
+            </View>
+          )}
         </PressableScale>
-        {!isSoldOut && (
-          <Button
-            size="small"
-            variant={listing.id === selection.bestListing?.id ? 'inverse' : 'secondary'}
-            label={t('buy')}
-            accessibilityLabel={t('buyAt', { shop: listing.shop.name, price: text.price })}
-            onPress={() => onBuy(listing)}
-            style={styles.buyButton}
-          />
-        )}
+        <View style={styles.prices}>
+          {isStacked && price}
+          {isStacked && shopPrice}
+          {!isSoldOut && (
+            <Button
+              size="small"
+              variant={listing.id === selection.bestListing?.id ? 'inverse' : 'secondary'}
+              label={t('buy')}
+              accessibilityLabel={t('buyAt', { shop: listing.shop.name, price: text.price })}
+              onPress={() => onBuy(listing)}
+              style={styles.buyButton}
+            />
+          )}
+        </View>
       </View>
       {isExpanded && <ShopSizes listing={listing} selection={selection} />}
     </View>
@@ -161,9 +171,15 @@ function ShopSizes({ listing, selection }: Omit<ShopRowProps, 'onBuy'>) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { paddingHorizontal: spacing.md },
+  row: { gap: 10, paddingHorizontal: spacing.md, paddingVertical: 10 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  details: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
+  details: {
+    flex: 1,
+    minHeight: dimensions.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
   monogram: {
     width: MONOGRAM_SIZE,
     height: MONOGRAM_SIZE,
@@ -173,16 +189,11 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.input,
   },
   texts: { flex: 1, gap: 1 },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  shrinking: { flexShrink: 1 },
-  sizes: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  prices: { alignItems: 'flex-end', gap: spacing.xxs },
+  sizes: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  ranges: { flexShrink: 1 },
   buyButton: { paddingHorizontal: spacing.md },
-  expansion: { gap: spacing.sm, paddingBottom: spacing.md },
+  expansion: { gap: spacing.sm },
   stocks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   stock: {
     minWidth: 76,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { PressableScale } from '@/components/PressableScale';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { explainSize } from '@/features/sizes/explainSize';
@@ -11,7 +11,7 @@ import { ProductSizePicker } from '@/features/sizes/ProductSizePicker';
 import { SizeSystemToggle } from '@/features/sizes/SizeSystemToggle';
 import { useSizePreference } from '@/features/sizes/useSizePreference';
 import { createStyles } from '@/theme/createStyles';
-import { radius, spacing } from '@/theme/tokens';
+import { dimensions, radius, spacing } from '@/theme/tokens';
 
 import type { Selection } from './selection';
 
@@ -35,9 +35,20 @@ export function SizeSection({
   const { product, sizeKey, system } = selection;
   const { gender, preferredSizeKeys, sizeChartId } = product;
   const isClothing = product.category === 'clothing';
-  const hasPreference = formatSizePreference(preference, product.category) !== null;
+  const chartId = isClothing ? `${sizeChartId}:${gender}` : sizeChartId;
+  const ownSize = formatSizePreference(preference, product.category);
+  const isResolved = preferredSizeKeys !== null;
   // An offline copy that was saved for another preference has no size resolved for this one.
-  const isExplained = !hasPreference || preferredSizeKeys !== null;
+  const explanation =
+    ownSize !== null && !isResolved
+      ? t('explanation.ownSize', { size: ownSize })
+      : explainSize(t, preference, {
+          brand: product.brand,
+          gender,
+          isClothing,
+          isGeneric: sizeChartId.startsWith('generic:'),
+          matches: product.sizes.filter((size) => preferredSizeKeys?.includes(size.key)),
+        });
   const title =
     isClothing || gender === 'men' ? t('size') : `${t('size')} · ${t(`gender.${gender}`)}`;
 
@@ -58,41 +69,24 @@ export function SizeSection({
         value={sizeKey}
         onChange={onSizeChange}
       />
-      <View>
-        {isExplained && (
-          <View style={styles.explanation}>
-            {hasPreference && <View style={styles.marker} />}
-            <Text variant="caption" color="textSecondary" style={styles.explanationText}>
-              {explainSize(t, preference, {
-                brand: product.brand,
-                gender,
-                isClothing,
-                isGeneric: sizeChartId.startsWith('generic:'),
-                matches: product.sizes.filter((size) => preferredSizeKeys?.includes(size.key)),
-              })}
+      <View style={styles.footer}>
+        <PressableScale pressedScale={0.99} onPress={onEditPreference} style={styles.explanation}>
+          {isResolved && <View style={styles.marker} />}
+          <Text variant="caption" color="textSecondary" style={styles.explanationText}>
+            {`${explanation} `}
+            <Text variant="captionStrong" style={styles.editLabel}>
+              {t(ownSize === null ? 'setSize' : 'changeSize')}
             </Text>
-          </View>
-        )}
-        <View style={styles.links}>
-          <Button
-            variant="text"
-            size="small"
-            label={t(hasPreference ? 'changeSize' : 'setSize')}
-            onPress={onEditPreference}
-            style={styles.link}
-          />
-          <Button
-            variant="text"
-            size="small"
-            label={t('charts.title')}
-            onPress={() =>
-              navigation.navigate('SizeCharts', {
-                chartId: isClothing ? `${sizeChartId}:${gender}` : sizeChartId,
-              })
-            }
-            style={styles.link}
-          />
-        </View>
+          </Text>
+        </PressableScale>
+        <PressableScale
+          onPress={() => navigation.navigate('SizeCharts', { chartId })}
+          style={styles.chartLink}
+        >
+          <Text variant="captionStrong" color="accent" align="right">
+            {t('charts.title')}
+          </Text>
+        </PressableScale>
       </View>
     </View>
   );
@@ -100,14 +94,21 @@ export function SizeSection({
 
 const useStyles = createStyles(({ colors }) => ({
   section: { gap: spacing.sm, marginBottom: -spacing.md },
-  explanation: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.xs },
-  explanationText: { flex: 1 },
-  marker: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.accent },
-  links: {
+  footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.gutter,
+    gap: spacing.md,
+    minHeight: dimensions.touchTarget,
     marginTop: -spacing.xs,
   },
-  link: { paddingHorizontal: 0 },
+  explanation: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: spacing.xs,
+  },
+  explanationText: { flex: 1 },
+  editLabel: { textDecorationLine: 'underline' },
+  marker: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.accent },
+  chartLink: { maxWidth: '32%', justifyContent: 'center' },
 }));

@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import { formatSize, type SizeSystem } from '@/features/sizes/formatSize';
 import type { Schemas } from '@/services/api/types';
 
@@ -23,8 +25,21 @@ export interface Selection {
   bestListing: Listing | undefined;
 }
 
+/** Names a women's US size as such: the same number is a larger shoe in the men's chart. */
+function formatProductSize(
+  t: TFunction<'sizes'>,
+  product: Schemas['ProductDetail'],
+  size: Schemas['SizeLabels'],
+  system: SizeSystem,
+): string {
+  const text = formatSize(size, system, product.sizes);
+  const isWomensUsSize = product.gender === 'women' && system === 'US' && size.label === null;
+  return isWomensUsSize ? t('genderedSize.women', { size: text }) : text;
+}
+
 /** A chosen size that the product does not have selects any size. */
 export function buildSelection(
+  t: TFunction<'sizes'>,
   product: Schemas['ProductDetail'],
   choice: SizeChoice,
   system: SizeSystem,
@@ -35,7 +50,7 @@ export function buildSelection(
     product,
     system,
     sizeKey,
-    sizeLabel: size ? formatSize(size, system, product.sizes) : null,
+    sizeLabel: size ? formatProductSize(t, product, size, system) : null,
     ranking: size?.ranking ?? product.anySize,
     listings: listListings(product, sizeKey),
     bestListing: findBestListing(product, sizeKey),

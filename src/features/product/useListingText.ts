@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Tone } from '@/components/tones';
 import { useFormat } from '@/i18n/useFormat';
-import type { ColorName } from '@/theme/colors';
 
 import type { Listing } from './listings';
 
-const STOCK_COLORS = {
+const STOCK_TONES = {
   in_stock: 'success',
   low: 'warning',
   preorder: 'accent',
-  sold_out: 'textSecondary',
-} as const satisfies Record<string, ColorName>;
+  sold_out: 'neutral',
+} as const satisfies Record<string, Tone>;
 
 /** The texts that describe a listing's price, stock and delivery. */
 export function useListingText(listing: Listing) {
@@ -36,6 +36,6 @@ export function useListingText(listing: Listing) {
         : formatMoney(listing.shopPriceCents, listing.shopCurrency),
     delivery: getDeliveryText(),
     stock: t(`stock.${stock}`),
-    stockColor: STOCK_COLORS[stock],
+    stockTone: STOCK_TONES[stock],
   };
 }

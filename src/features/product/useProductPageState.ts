@@ -3,12 +3,15 @@ import { useState } from 'react';
 import type { SizeSystem } from '@/features/sizes/formatSize';
 import { getSizePreferenceKey, useSizePreference } from '@/features/sizes/useSizePreference';
 import type { ProductPreview, StackParamList } from '@/navigation/routes';
+import type { Schemas } from '@/services/api/types';
 
 import type { SizeChoice } from './selection';
 
 interface PageState {
   productId: string;
   preview: ProductPreview | undefined;
+  /** Where to return when the chosen colourway cannot be loaded. */
+  previousColourway: { productId: string; preview: ProductPreview } | undefined;
   sizeChoice: SizeChoice;
   isScanned: boolean;
   system: SizeSystem;
@@ -21,22 +24,34 @@ export function useProductPageState(params: StackParamList['Product']) {
   const initialState: PageState = {
     productId: params.productId,
     preview: params.preview,
+    previousColourway: undefined,
     sizeChoice: params.sizeKey,
     isScanned: params.isScanned ?? false,
     system: preference.sizeSystem,
   };
-  const [state, setState] = useState(initialState);
+  const [page, setPage] = useState(initialState);
   const [inputs, setInputs] = useState({ params, preferenceKey });
-  const updateState = (changes: Partial<PageState>) =>
-    setState((previous) => ({ ...previous, ...changes }));
+  const updatePage = (changes: Partial<PageState>) =>
+    setPage((previous) => ({ ...previous, ...changes }));
 
   if (inputs.params !== params || inputs.preferenceKey !== preferenceKey) {
     setInputs({ params, preferenceKey });
-    updateState(
+    updatePage(
       inputs.params === params
         ? { sizeChoice: undefined, isScanned: false, system: preference.sizeSystem }
         : initialState,
     );
   }
-  return [state, updateState] as const;
+
+  const openColourway = (
+    product: Schemas['ProductSummary'],
+    { id, colourway, imageUrl }: Schemas['Colourway'],
+  ) =>
+    updatePage({
+      productId: id,
+      preview: { brand: product.brand, model: product.model, colourway, imageUrl },
+      previousColourway: { productId: product.id, preview: product },
+      isScanned: false,
+    });
+  return { page, updatePage, openColourway };
 }

@@ -102,7 +102,7 @@ export function ChartBrowser({
                 matches: chart.rows.filter(({ key }) => preferredKeys.includes(key)),
               })}
               action={{
-                label: t(hasPreference ? 'charts.change' : 'setSize'),
+                label: t(hasPreference ? 'changeSize' : 'setSize'),
                 onPress: onEditPreference,
               }}
             />

@@ -24,7 +24,7 @@ export function explainSize(
   const size = formatSizePreference(preference, isClothing ? 'clothing' : 'sneakers');
   if (size === null) return t('explanation.notSet');
   if (match?.key === ONE_SIZE_KEY) return t('explanation.oneSize');
-  if (isClothing) return t('explanation.clothing', { size });
+  if (isClothing) return t('explanation.ownSize', { size });
 
   const { sizeSystem, sizeGender } = preference;
   if (gender === 'kids' && sizeGender !== 'kids') return t('explanation.kidsOnly');

@@ -5,6 +5,7 @@ export const en = {
   notify: 'Notify me',
   compare: 'Compare',
   colourways: 'Colourways',
+  previousColourway: 'Back to {{colourway}}',
   releaseDate: 'Release date',
   otherCountry: '{{message}}, for delivery to {{country}}',
   missingSize: 'No shop lists {{size}} for this one. Prices are for any size.',
@@ -30,13 +31,13 @@ export const en = {
   stock: { in_stock: 'In stock', low: 'Low stock', preorder: 'Pre-order', sold_out: 'Sold out' },
   delivery: {
     free: 'Free delivery',
-    cost: '+ {{cost}} delivery',
+    cost: '{{cost}} delivery',
     unpublished: 'Delivery not published',
   },
   unavailable: {
     size: {
-      title: '{{size}} is sold out everywhere',
-      message: 'Try the nearest sizes, or get an alert when it is back.',
+      title: 'Sold out everywhere in {{size}}',
+      message: 'Try the nearest sizes, or get a restock alert.',
     },
     unlistedSize: {
       title: 'No shop lists {{size}}',

@@ -9,6 +9,7 @@ export const es: Translation<typeof en> = {
   notify: 'Avísame',
   compare: 'Comparar',
   colourways: 'Colores',
+  previousColourway: 'Volver a {{colourway}}',
   releaseDate: 'Lanzamiento',
   otherCountry: '{{message}}, con envío a {{country}}',
   missingSize:
@@ -35,7 +36,7 @@ export const es: Translation<typeof en> = {
   stock: { in_stock: 'En stock', low: 'Poco stock', preorder: 'Preventa', sold_out: 'Agotado' },
   delivery: {
     free: 'Envío gratis',
-    cost: '+ {{cost}} de envío',
+    cost: 'Envío: {{cost}}',
     unpublished: 'Envío no publicado',
   },
   unavailable: {
