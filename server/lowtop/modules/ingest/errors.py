@@ -23,7 +23,7 @@ class IssueCode(StrEnum):
 
     INVALID_BARCODE = "invalid_barcode"
     BARCODE_CONFLICT = "barcode_conflict"
-    INVALID_SALE_PERIOD = "invalid_sale_period"
+    INVALID_DATE = "invalid_date"
     DUPLICATE_SIZE = "duplicate_size"
     QUARANTINED_PRICE = "quarantined_price"
 

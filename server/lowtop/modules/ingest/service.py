@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 from pathlib import Path
+from urllib.parse import urlsplit
 
 from sqlalchemy.orm import Session
 
@@ -67,7 +68,8 @@ def _run_pipeline(
     on_progress: ProgressCallback | None,
 ) -> FeedRunReport:
     session, shop = context.session, context.shop
-    settings = ReaderSettings(shop.feed_format, shop.encoding, shop.columns, shop.site_url)
+    site_url = shop.site_url or (shop.feed_url and _get_origin(shop.feed_url))
+    settings = ReaderSettings(shop.feed_format, shop.encoding, shop.columns, site_url)
     parser = RowParser(shop.name, shop.currency, shop.locale, context.now)
     create_run_tables(context)
     row_count = stage_feed(context, read_feed(feed_path, settings, on_progress), parser)
@@ -85,6 +87,12 @@ def _run_pipeline(
     expiry = context.now + VALIDATOR_LIFETIME
     state.validators_expire_at = min(expiry, parser.next_price_change_at or expiry)
     return report
+
+
+def _get_origin(url: str) -> str:
+    """Return the scheme, host and port of `url`, without its credentials."""
+    parts = urlsplit(url)
+    return f"{parts.scheme}://{parts.netloc.rpartition('@')[2]}"
 
 
 def _lock_for_merge(context: RunContext) -> None:

@@ -1,10 +1,11 @@
+import json
 from datetime import date
 
 import pytest
 from sqlalchemy import select
 
 from lowtop.modules.catalog.models import UnmatchedBarcode
-from lowtop.modules.ingest.pipeline import merge, offers, staging
+from lowtop.modules.ingest.pipeline import offers, plans, staging
 from lowtop.modules.offers.models import Offer
 from lowtop.modules.shops.models import Shop
 from tests.modules.ingest.support import (
@@ -225,11 +226,22 @@ def test_feed_that_loses_over_half_is_refused(
 
 def test_large_feed_path_joins_a_listing_that_spans_chunks(feeds, shop, monkeypatch):
     monkeypatch.setattr(staging, "CHUNK_ROW_COUNT", 2)
-    monkeypatch.setattr(merge, "MIN_BULK_ROW_COUNT", 2)
+    monkeypatch.setattr(plans, "MIN_BULK_ROW_COUNT", 2)
 
     feeds.ingest(shop, *(build_row(size=size) for size in ("41", "42", "43")))
 
     assert feeds.get_prices(shop) == {"41": 10000, "42": 10000, "43": 10000}
+
+
+def test_shopify_links_default_to_the_origin_of_the_feed_url(feeds, factory):
+    feed_url = "https://key:secret@shop.example/collections/all/products.json"
+    shop = factory.create_shop(feed_format="shopify", feed_url=feed_url)
+    variants = [{"id": 7, "option1": "42", "price": "100.00", "available": True}]
+    product = {"title": "Nike Shox", "handle": "shox", "options": [{"name": "Size"}]}
+
+    feeds.ingest_text(shop, json.dumps({"products": [product | {"variants": variants}]}))
+
+    assert feeds.list_sizes(shop)[0].url == "https://shop.example/products/shox?variant=7"
 
 
 def test_control_characters_are_not_stored(feeds, shop):

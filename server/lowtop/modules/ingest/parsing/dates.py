@@ -9,9 +9,9 @@ _DATE = re.compile(r"\d{4}-\d\d-\d\d")
 
 @lru_cache(maxsize=4096)
 def parse_date(value: str) -> date | None:
-    """Return the calendar date that `value` starts with, or None."""
+    """Return the year-first date that `value` starts with, or None."""
     try:
-        return date.fromisoformat(value.strip()[:10])
+        return date.fromisoformat(value.strip()[:10].replace("/", "-"))
     except ValueError:
         return None
 

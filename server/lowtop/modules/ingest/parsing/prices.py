@@ -1,6 +1,7 @@
 """Parses prices as shops write them into integer minor units."""
 
 import re
+import unicodedata
 from decimal import Decimal
 from functools import lru_cache
 
@@ -39,7 +40,8 @@ def parse_price(value: str, currency: str, locale: str | None = None) -> int:
     Raises `RowRejectedError` if `value` is not a price, names another currency, or is a number
     such as `1.150` and `locale` is None.
     """
-    match = _PRICE.fullmatch(clean_text(value)) if len(value) <= 40 else None
+    text = unicodedata.normalize("NFKC", clean_text(value))
+    match = _PRICE.fullmatch(text) if len(text) <= 40 else None
     if match is None:
         raise _build_invalid_price_error(value)
     prefix, number, suffix = match.groups()

@@ -117,7 +117,7 @@ class RowParser:
                 availability.is_preorder,
                 price_cents,
                 _serialize_delivery_costs(row.delivery, self.currency, self.locale),
-                parse_date(row.availability_date) if availability.is_preorder else None,
+                _parse_release_date(row, chunk) if availability.is_preorder else None,
             )
         )
 
@@ -162,7 +162,7 @@ class RowParser:
                 f"Sale period {quote_value(row.sale_period)} is not ISO 8601 `start/end`; "
                 "the regular price is used."
             )
-            chunk.add_issue(row.row_number, IssueCode.INVALID_SALE_PERIOD, message)
+            chunk.add_issue(row.row_number, IssueCode.INVALID_DATE, message)
             return False
         for boundary in period:
             if boundary > self.now:
@@ -183,6 +183,17 @@ def _parse_row_barcode(row: RawRow, chunk: ParsedChunk) -> str | None:
         message = f"Barcode {quote_value(row.barcode)} {cause}. It is ignored."
         chunk.add_issue(row.row_number, IssueCode.INVALID_BARCODE, message)
     return barcode
+
+
+def _parse_release_date(row: RawRow, chunk: ParsedChunk) -> date | None:
+    release_date = parse_date(row.availability_date)
+    if release_date is None and clean_text(row.availability_date):
+        message = (
+            f"Availability date {quote_value(row.availability_date)} is not YYYY-MM-DD. "
+            "It is ignored."
+        )
+        chunk.add_issue(row.row_number, IssueCode.INVALID_DATE, message)
+    return release_date
 
 
 def _add_malformed_row(row: MalformedRow, chunk: ParsedChunk) -> None:

@@ -35,7 +35,8 @@ _PATTERNS = {
 }
 # Season names and dates in tags can have the shape of a code.
 _SEASON_OR_NUMBER = re.compile(r"\b(?:(?:SS|FW|AW|HO|SP|SU|FA)20\d\d|\d{8,})\b")
-_SCIENTIFIC_NOTATION = re.compile(r"\d[.,]\d+E\+?\d+")
+# Also as a spreadsheet formats it: `101700201.0`, `101,700,201` or `1.017E+08`.
+_NUMBER = re.compile(r"\d+(?:\.0+)?|\d{1,3}(?:[., ]\d{3})+|\d[.,]\d+E\+?\d+")
 _SIZE_LEAD_IN = re.compile(
     r"(?:[\s,|/(_–-]+(?:size|sz|talla|taille|größe|gr|eur?|us|uk)\b[.:]?){0,2}[\s,|/(_–-]*$",
     re.IGNORECASE,
@@ -102,7 +103,6 @@ def _is_plausible_code(code: str) -> bool:
     """A bare number is a shop's internal id, which differs per size and collides between shops."""
     return (
         4 <= len(code) <= MAX_STYLE_CODE_LENGTH
-        and not code.isdigit()
         and any(character in "123456789" for character in code)
-        and not _SCIENTIFIC_NOTATION.fullmatch(code)
+        and not _NUMBER.fullmatch(code)
     )

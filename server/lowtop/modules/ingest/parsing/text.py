@@ -8,16 +8,21 @@ from functools import lru_cache
 from lowtop.modules.ingest import limits
 
 _UNPRINTABLE = re.compile("[\x00-\x1f\x7f-\x9f\u200b-\u200f\u202a-\u202e\ufeff\ud800-\udfff®™]")
+_HTML_TAG = re.compile(r"</?[A-Za-z!][^<>]*>")
 _WORD = re.compile(r"[^\W_]+")
 _ACCENT_OR_APOSTROPHE = re.compile("[\u0300-\u036f'’]")
 _NULL_VALUES = frozenset(["n/a", "#n/a", "na", "null", "none", "nan", "-", "unknown", "undefined"])
 _HTTP_URL = re.compile(r"https?://[\w\[][^\s/?#]*(?:[/?#].*)?", re.IGNORECASE)
 
 
+def strip_html(value: str) -> str:
+    return html.unescape(_HTML_TAG.sub(" ", value))
+
+
 @lru_cache(maxsize=1024)
 def clean_text(value: str) -> str:
-    """Decode HTML entities and collapse whitespace. A null marker such as `N/A` becomes empty."""
-    text = _UNPRINTABLE.sub(" ", html.unescape(value[: limits.MAX_TEXT_LENGTH]))
+    """Remove HTML and collapse whitespace. A null marker such as `N/A` becomes empty."""
+    text = _UNPRINTABLE.sub(" ", strip_html(value[: limits.MAX_TEXT_LENGTH]))
     text = " ".join(unicodedata.normalize("NFC", text).split())
     return "" if text.casefold() in _NULL_VALUES else text
 

@@ -21,6 +21,7 @@ from lowtop.modules.ingest.pipeline.match_rules import (
     Evidence,
     ProductMatcher,
 )
+from lowtop.modules.ingest.pipeline.plans import use_bulk_plans
 from lowtop.modules.ingest.product_fields import refresh_products
 from lowtop.modules.sizes.schemas import Gender
 from lowtop.modules.sizes.service import load_size_charts
@@ -118,19 +119,23 @@ _LINK_COLUMNS = (
 )
 
 
-def match_listings(context: RunContext) -> list[UUID]:
+def match_listings(context: RunContext, row_count: int) -> list[UUID]:
     """Bring the shop's `feed_listings` up to date, and return the ids of the new products."""
+    with use_bulk_plans(context, row_count):
+        changed_product_ids = set(context.execute(_UPDATE_IMAGES).scalars())
+        listing_keys = context.execute(_FIND_PENDING_KEYS).scalars().all()
     new_product_ids: list[UUID] = []
-    changed_product_ids = set(context.execute(_UPDATE_IMAGES).scalars())
-    if listing_keys := context.execute(_FIND_PENDING_KEYS).scalars().all():
+    if listing_keys:
         parameters = {"shop_id": context.shop.id, "listing_keys": listing_keys}
         statement = text(_SELECT_EVIDENCE).execution_options(stream_results=True)
-        with context.session.connection().execute(statement, parameters) as result:
-            for listings in result.partitions(CHUNK_LISTING_COUNT):
-                created_ids, relinked_ids = _match_chunk(context, listings)
-                new_product_ids += created_ids
-                changed_product_ids |= relinked_ids
-        context.execute(_DELETE_SUPERSEDED_LINKS, product_ids=list(changed_product_ids))
+        with use_bulk_plans(context, row_count):
+            evidence = context.session.connection().execute(statement, parameters)
+        for listings in evidence.partitions(CHUNK_LISTING_COUNT):
+            created_ids, relinked_ids = _match_chunk(context, listings)
+            new_product_ids += created_ids
+            changed_product_ids |= relinked_ids
+        with use_bulk_plans(context, row_count):
+            context.execute(_DELETE_SUPERSEDED_LINKS, product_ids=list(changed_product_ids))
     refresh_products(context.session, changed_product_ids)
     return new_product_ids
 

@@ -1,6 +1,5 @@
 """Reader for Shopify's `products.json`."""
 
-import html
 import json
 import re
 from collections.abc import Iterator
@@ -10,6 +9,7 @@ from urllib.parse import quote
 
 from lowtop.modules.ingest import limits
 from lowtop.modules.ingest.errors import FeedRefusedError
+from lowtop.modules.ingest.parsing.text import strip_html
 from lowtop.modules.ingest.readers.rows import FeedRow, MalformedRow, RawRow
 
 CHUNK_SIZE = 64 * 1024
@@ -20,7 +20,6 @@ _SIZE_OPTION = re.compile(r"size|talla|taille|taglia|pointure|gr(ö|oe)(ß|ss)e|
 _SIZE_SYSTEM = re.compile(r"\b(EU|US|UK)\b", re.I)
 _COLOUR_OPTION = re.compile(r"colou?r|couleur|farbe|kleur", re.I)
 _STYLE_OPTION = re.compile(r"style|mpn|sku", re.I)
-_HTML_TAG = re.compile(r"<[^<>]*>")
 _LABELLED_STYLE_CODE = re.compile(
     r"\b(?:style|sku|mpn|ref(?:erence)?|product code|article)"
     r"(?: ?(?:code|id|no\.?|number|#))?\s{0,20}[:#]\s{0,20}"
@@ -64,7 +63,7 @@ def read_shopify(stream: TextIO, site_url: str) -> Iterator[FeedRow]:
 
 def _build_product_row(product: dict[str, Any], site_url: str) -> RawRow:
     handle = _get_text(product, "handle")
-    description = html.unescape(_HTML_TAG.sub(" ", _get_text(product, "body_html")))
+    description = strip_html(_get_text(product, "body_html"))
     labelled_code = _LABELLED_STYLE_CODE.search(description)
     tags = product.get("tags")
     tag_text = ",".join(map(str, tags)) if isinstance(tags, list) else _get_text(product, "tags")

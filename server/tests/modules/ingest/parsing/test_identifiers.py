@@ -54,7 +54,9 @@ def test_code_in_another_shape_is_unverified(brand, value):
     assert not parse_style_codes(brand, value).is_verified
 
 
-@pytest.mark.parametrize("value", ["101700201", "1.017E+08", "none", "0000-000", ""])
+@pytest.mark.parametrize(
+    "value", ["101700201", "101700201.0", "101,700,201", "1.017E+08", "none", "0000-000", ""]
+)
 def test_internal_number_or_filler_is_no_code(value):
     assert parse_style_codes("lululemon", value).codes == ()
 

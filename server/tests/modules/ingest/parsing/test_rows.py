@@ -64,6 +64,18 @@ def test_rounded_barcode_is_a_warning():
     assert (issue.is_rejected, issue.code) == (False, "invalid_barcode")
 
 
+def test_release_date_in_a_local_order_is_a_warning():
+    [issue] = parse_rows({"availability": "preorder", "availability_date": "02/04/2027"}).issues
+
+    assert (issue.is_rejected, issue.code) == (False, "invalid_date")
+
+
+def test_html_is_removed_from_the_title():
+    [listing] = parse_rows({"title": "<b>Dunk&nbsp;Low</b>"}).listings.values()
+
+    assert listing.model == "Dunk Low"
+
+
 def test_sizes_in_title_and_code_do_not_split_a_listing():
     chunk = parse_rows(
         {"title": "Dunk Low - Size 42", "style_code": "x100-black-42", "size": "42"},
