@@ -1,5 +1,7 @@
 """The real API, with CORS for the browser preview and control routes under /dev."""
 
+from pathlib import Path
+from tempfile import NamedTemporaryFile
 from typing import Annotated
 
 from fastapi import APIRouter, Body, FastAPI, HTTPException
@@ -11,8 +13,10 @@ from lowtop.main import create_app
 from lowtop.modules.alerts.models import Alert
 from lowtop.modules.catalog.models import Product
 from lowtop.modules.ingest.schemas import FeedRunReport
+from lowtop.modules.ingest.service import ingest_feed
 from lowtop.modules.ingest.tasks import TASKS as INGEST_TASKS
-from lowtop.modules.shops.service import find_shop
+from lowtop.modules.shops.config import ShopConfig
+from lowtop.modules.shops.service import find_shop, save_shop
 from lowtop.modules.users.models import User
 from lowtop.shared.dependencies import AppSettings, DbSession, Now, ReadSession
 from lowtop.shared.schemas import ApiModel
@@ -33,6 +37,11 @@ class AlertTarget(ApiModel):
     country: str
 
 
+class FeedUpload(ApiModel):
+    shop: ShopConfig
+    feed: str
+
+
 def create_control_router(clock: AdjustableClock) -> APIRouter:
     router = APIRouter(prefix="/dev")
 
@@ -46,6 +55,15 @@ def create_control_router(clock: AdjustableClock) -> APIRouter:
         if shop is None or shop.feed_url is None:
             raise HTTPException(404, f"no shop with slug={slug!r} and a feed_url")
         return ingest_url(session, slug, shop.feed_url, now)
+
+    @router.post("/feeds")
+    def ingest_text(upload: FeedUpload, session: DbSession, now: Now) -> FeedRunReport:
+        """Create a shop that the stand-in does not have, and ingest one feed for it."""
+        save_shop(session, upload.shop)
+        with NamedTemporaryFile() as file:
+            file.write(upload.feed.encode())
+            file.flush()
+            return ingest_feed(session, upload.shop.slug, Path(file.name), now)
 
     @router.post("/tasks")
     def run_tasks(settings: AppSettings) -> None:

@@ -39,6 +39,15 @@ export class Backend {
     return changeOffer(this.standInUrl, this.apiUrl, change);
   }
 
+  /** Adds a shop, with the settings of a shops TOML entry, and ingests `feed` for it. */
+  ingestFeed(shop: Record<string, unknown>, feed: string) {
+    return requestJson<{ acceptedCount: number; rejectedCount: number }>(
+      'POST',
+      `${this.apiUrl}/dev/feeds`,
+      { shop, feed },
+    );
+  }
+
   /** Runs each worker task once, except the polling of feeds. No worker runs otherwise. */
   async runTasks(): Promise<void> {
     await requestJson('POST', `${this.apiUrl}/dev/tasks`);

@@ -70,7 +70,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     if (testInfo.status !== testInfo.expectedStatus && !page.isClosed()) {
       // The error boundary catches a render error, so only the crash reporter has it.
       const reportedStacks = await page.evaluate(
-        () => globalThis.lowtopFakes?.crashReporter.errors.map((error) => error.stack) ?? [],
+        () =>
+          globalThis.lowtopFakes?.crashReporter.errors.map((error) =>
+            error.stack?.slice(0, 1000),
+          ) ?? [],
       );
       errors.push(...reportedStacks.map((stack) => new Error(`The app reported: ${stack}`)));
     }
