@@ -2,4 +2,117 @@ import type { Translation } from '@/i18n/Translation';
 
 import type { en } from './en';
 
-export const es: Translation<typeof en> = {};
+export const es: Translation<typeof en> = {
+  types: { price_drop: 'Bajada', restock: 'Reposición', release: 'Lanzamiento' },
+  thresholds: {
+    any: 'Cualquier bajada',
+    pct5: '5 % o más',
+    pct10: '−10 %',
+    pct20: '−20 %',
+    low90: 'Mínimo de 90 días',
+  },
+  price: { below: 'menos de {{price}}', orLess: '{{price}} o menos' },
+  sheet: {
+    title: 'Avísame',
+    now: 'Ahora {{price}} en {{shop}}',
+    changeSize: 'Cambiar talla, {{size}}',
+    type: 'Tipo de alerta',
+    threshold: 'Tamaño de la bajada',
+    soldOut: {
+      title: 'Agotado ahora mismo',
+      message: 'Te avisaremos en cuanto lo tenga una tienda que envíe a tu país.',
+    },
+    inStock: {
+      title: 'Ahora hay stock',
+      message: 'Te avisaremos cuando lo reponga una tienda que lo haya agotado.',
+    },
+    release: {
+      title: 'Sale el {{date}}',
+      message: 'Te lo recordaremos ese día a las 09:00, aunque cambie la fecha.',
+    },
+    setAlert: 'Crear alerta',
+    setReminder: 'Crear recordatorio',
+    update: 'Actualizar alerta',
+    viewProduct: 'Ver producto',
+    delete: 'Borrar alerta',
+  },
+  offer: {
+    title: 'Alerta creada',
+    denied: 'Notificaciones desactivadas',
+    unavailable: 'Notificaciones no disponibles',
+    anonymous: 'Recibe tus alertas por correo. Confirma tu dirección una vez, sin contraseña.',
+    signedIn: 'Recibe tus alertas en {{email}}.',
+    accept: 'Recibir por correo',
+    decline: 'Solo en la app',
+    openSettings: 'Activarlas en Ajustes',
+    footnote: 'En cualquier caso, la verás en Guardados cuando salte.',
+  },
+  confirmation: {
+    push: 'Alerta creada. Te avisaremos.',
+    reminder: 'Te lo recordaremos a las 09:00 del día de lanzamiento.',
+    email: 'Alerta creada. Escribiremos a {{email}}.',
+    inApp: 'Alerta creada. La verás en Guardados cuando salte.',
+    denied: 'Alerta creada. Tienes las notificaciones desactivadas: la verás en Guardados.',
+    unavailable: 'Alerta creada. Las notificaciones no están disponibles: la verás en Guardados.',
+  },
+  banner: {
+    title: '¿Esperas un precio mejor?',
+    failed: 'Tienda no disponible',
+    action: 'Avísame sobre este par',
+    clothingAction: 'Avísame sobre esta prenda',
+  },
+  reminder: {
+    set: 'Recordarme {{name}}',
+    remove: 'Quitar el recordatorio de {{name}}',
+    deleted: 'Recordatorio borrado',
+  },
+  deleted: 'Alerta borrada',
+  section: {
+    title: 'Alertas',
+    activeCount_one: '{{count}} activa',
+    activeCount_other: '{{count}} activas',
+    footnote: '{{total}} de {{limit}} alertas. Toca una para editarla o borrarla.',
+    showMore: 'Ver más',
+    stale: '{{reason}}. Estas alertas pueden no estar al día.',
+    empty: {
+      title: 'Aún no tienes alertas',
+      message: 'Toca Avísame en un producto para enterarte de una bajada o una reposición.',
+      action: 'Ver las bajadas de hoy',
+    },
+  },
+  row: {
+    edit: 'Editar alerta: {{name}}, {{description}}',
+    restock: 'cuando haya stock',
+    low90: 'en su mínimo de 90 días',
+    noBaseline: 'esperando el primer precio',
+    release: 'Lanzamiento · {{date}}, 09:00',
+    released: 'Ya salió · {{date}}',
+    noReleaseDate: 'Lanzamiento · aún sin fecha',
+    byEmail: 'por correo',
+  },
+  fired: {
+    title: 'Últimos avisos',
+    held: 'En espera hasta las {{time}}',
+    oldPrice: 'antes {{price}}',
+  },
+  quietHours: {
+    title: 'Horas de silencio',
+    spain: 'Silencio de {{start}} a {{end}}, hora de España',
+    local: '(de {{start}} a {{end}} en tu hora)',
+    off: 'Las alertas llegan a cualquier hora',
+  },
+  channel: {
+    title: 'Canal de alertas',
+    subtitle: 'Para todas tus alertas',
+    push: 'Notificación',
+    email: 'Correo',
+    onThisPhone: 'Un aviso en este móvil',
+    needsSignIn: 'Confirma antes tu dirección',
+    emailUnavailable: 'El correo no está disponible',
+    chosen: 'Tus alertas llegarán a {{email}}.',
+  },
+  errors: {
+    alert_limit_reached: 'No caben más alertas. Borra antes una en Guardados.',
+    release_not_upcoming: 'Ya ha salido a la venta.',
+  },
+};
