@@ -1,16 +1,16 @@
 """Turning what a shopper typed into PostgreSQL text-search queries."""
 
 import re
-from dataclasses import dataclass
 from string import ascii_lowercase
 
-from sqlalchemy import Text, any_, bindparam, exists, func, literal_column, select
+from sqlalchemy import Text, any_, bindparam, func, literal_column, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from lowtop.modules.catalog.models import SearchTerm
 
 MAX_WORD_COUNT = 12
+MAX_COMPLETION_COUNT = 8
 # A shorter word is one edit away from too many others.
 CORRECTABLE_WORD = re.compile(r"[a-z]{3,24}")
 
@@ -29,9 +29,14 @@ NUMBERED_WORD = re.compile(r"([a-z]+)([0-9]+[a-z]?)")
 _WORD = func.unnest(func.split_search_words(bindparam("text", type_=Text))).column_valued("word")
 # The greatest code point ends the range of the terms that start with the word.
 _WORD_RANGE_END = _WORD.op("||")(literal_column("chr(1114111)"))
-WORDS_QUERY = select(
-    _WORD, exists().where(SearchTerm.term >= _WORD, SearchTerm.term < _WORD_RANGE_END)
-).limit(literal_column(str(MAX_WORD_COUNT)))
+_COMPLETIONS = (
+    select(SearchTerm.term)
+    .where(SearchTerm.term >= _WORD, SearchTerm.term < _WORD_RANGE_END)
+    .order_by(SearchTerm.term)
+    .limit(literal_column(str(MAX_COMPLETION_COUNT + 1)))
+    .scalar_subquery()
+)
+WORDS_QUERY = select(_WORD, func.array(_COMPLETIONS)).limit(literal_column(str(MAX_WORD_COUNT)))
 
 KNOWN_TERMS_QUERY = select(SearchTerm.term).where(
     SearchTerm.term
@@ -39,30 +44,28 @@ KNOWN_TERMS_QUERY = select(SearchTerm.term).where(
 )
 
 
-@dataclass(frozen=True)
-class TextQuery:
-    """Two `tsquery` texts. A product that matches `whole_words` also matches `prefixes`."""
+def build_text_queries(session: Session, text: str) -> list[str]:
+    """Return `tsquery` texts in ranking order: whole words, then prefixes.
 
-    whole_words: str
-    prefixes: str
-
-
-def build_text_query(session: Session, text: str) -> TextQuery | None:
-    """Return None when `text` has no words, or a word that no product can match."""
+    A query that no product can match is left out. Words hold only letters and digits, so they need
+    no quoting.
+    """
     whole_word_groups, prefix_groups = [], []
-    for word, is_known_prefix in session.connection().execute(WORDS_QUERY, {"text": text}).all():
+    for word, completions in session.connection().execute(WORDS_QUERY, {"text": text}).all():
         phrases = expand_alias(word)
-        if not phrases and not is_known_prefix:
+        if not phrases and not completions:
             phrases = _find_corrections(session, word)
-            if not phrases:
-                return None
-        # Words hold letters and digits only, so they need no quoting.
         alternatives = [phrase.replace(" ", " & ") for phrase in phrases]
-        whole_word_groups.append("(" + " | ".join([word, *alternatives]) + ")")
-        prefix_groups.append("(" + " | ".join([f"{word}:*", *alternatives]) + ")")
-    if not prefix_groups:
-        return None
-    return TextQuery(" & ".join(whole_word_groups), " & ".join(prefix_groups))
+        # The index can skip through a list of terms, but reads every product of a `:*` prefix.
+        prefixes = completions if len(completions) <= MAX_COMPLETION_COUNT else [f"{word}:*"]
+        whole_word_groups.append(alternatives + ([word] if word in completions else []))
+        prefix_groups.append(alternatives + prefixes)
+    queries = [
+        " & ".join(f"({' | '.join(group)})" for group in groups)
+        for groups in (whole_word_groups, prefix_groups)
+        if groups and all(groups)
+    ]
+    return list(dict.fromkeys(queries))
 
 
 def expand_alias(word: str) -> list[str]:
