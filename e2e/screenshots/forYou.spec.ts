@@ -41,7 +41,7 @@ describeVariants(() => {
   test('loading, error, offline and empty', async ({ app, page, t, capture }) => {
     const undoStall = await app.stallRequests(/^\/recommendations/);
     await app.open('for-you', { preferences: { country: 'JP' } });
-    await expect(page.getByRole('progressbar', { name: t('loading') })).toBeVisible();
+    await expect(page.getByText(t('recommendations:subtitle', { size: 'EU 42' }))).toBeVisible();
     await capture('loading');
     await undoStall();
 
@@ -66,7 +66,7 @@ describeVariants(() => {
     await expect(page.getByText(t('recommendations:prompt.title'))).toBeVisible();
     await capture('prompt');
     await page.getByRole('button', { name: t('recommendations:prompt.action') }).click();
-    await expect(page.getByText(t('onboarding:interest.label'))).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: 'Nike' })).toBeVisible();
     await capture('choices');
     await page.getByRole('checkbox', { name: 'Vans' }).click();
     await page.getByText(t('onboarding:choices.deliveryNote')).scrollIntoViewIfNeeded();

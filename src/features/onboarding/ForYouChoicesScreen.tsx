@@ -73,17 +73,17 @@ export function ForYouChoicesScreen() {
         value={choices.category}
         onChange={(category) => changeChoices({ category })}
       />
-      <SectionHeader title={t('interest.label')} />
-      <InterestOptions
-        layout="compactRow"
-        value={choices.interest}
-        onChange={(interest) => changeChoices({ interest })}
-      />
       <SectionHeader title={t('brands.label')} />
       <BrandPicker
         brands={brandNames}
         value={choices.brands}
         onChange={(brands) => changeChoices({ brands })}
+      />
+      <SectionHeader title={t('interest.label')} />
+      <InterestOptions
+        layout="compactRow"
+        value={choices.interest}
+        onChange={(interest) => changeChoices({ interest })}
       />
       <SectionHeader title={t('choices.delivery')} />
       <RowGroup footnote={t('choices.deliveryNote')}>

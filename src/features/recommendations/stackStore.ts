@@ -7,7 +7,7 @@ const reactionSchema = z.enum(['none', 'like', 'pass', 'opened']);
 
 const offerSchema = z.object({
   offerId: z.string(),
-  shop: z.object({ id: z.number(), slug: z.string(), name: z.string() }),
+  shop: z.object({ slug: z.string(), name: z.string() }),
   size: sizeLabelsSchema,
   status: z.enum(['in_stock', 'low', 'sold_out']),
   isPreorder: z.boolean(),
@@ -40,6 +40,10 @@ const cardSchema = z.object({
     model: z.string(),
     colourway: z.string(),
     category: z.enum(['sneakers', 'clothing']),
+    styleCode: z.string().nullable(),
+    gender: z.enum(['men', 'women', 'kids']),
+    sizeChartId: z.string(),
+    releaseDate: z.string().nullable(),
     imageUrl: z.string().nullable(),
     isSizeApplied: z.boolean(),
     bestOffer: offerSchema.nullable(),

@@ -22,7 +22,7 @@ export const en = {
   brands: {
     label: 'Brands',
     title: 'Follow your brands',
-    subtitle: 'Pick three or more. Your daily offers come from these.',
+    subtitle: 'Pick three or more for your daily offers.',
     search: 'Search brands',
     showAll: 'Show all {{total}} brands',
     missing_one: 'Pick {{count}} more brand',

@@ -26,7 +26,7 @@ export const es: Translation<typeof en> = {
   brands: {
     label: 'Marcas',
     title: 'Sigue tus marcas',
-    subtitle: 'Elige tres o más. De ellas saldrán tus ofertas diarias.',
+    subtitle: 'Elige tres o más para tus ofertas diarias.',
     search: 'Buscar marcas',
     showAll: 'Ver las {{total}} marcas',
     missing_one: 'Elige {{count}} marca más',
