@@ -1,3 +1,4 @@
+import { type Request, Router } from 'express';
 import {
   createHash,
   generateKeyPair,
@@ -6,8 +7,6 @@ import {
   randomUUID,
 } from 'node:crypto';
 import { promisify } from 'node:util';
-
-import { type Request, Router } from 'express';
 import { z } from 'zod';
 
 import type { StandInContext } from './context';

@@ -10,7 +10,7 @@ SENSITIVE_PATTERN = re.compile(
     "|".join(
         (
             r"(?<=DETAIL:  ).*",
-            r"[\w.%+'-]{1,64}@[\w-]+\.[\w.-]+",  # e-mail address
+            r"\w[\w.%+'-]{0,63}@[\w-]+\.[\w.-]+",  # e-mail address
             r"eyJ[\w-]+\.[\w-]+\.[\w-]*",  # JWT
             r"[0-9a-fA-F]{8}(?:-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}",  # device id
             r"(?<=token=)[^\s&'\"]+",

@@ -1,0 +1,46 @@
+import pytest
+from pydantic import ValidationError
+
+from lowtop.shared.settings import Settings
+
+REQUIRED = {"database_url": "postgresql://127.0.0.1/lowtop", "secret_key": "0123456789abcdef" * 2}
+
+
+@pytest.mark.parametrize("secret_key", ["change-me", "a" * 64])
+def test_weak_secret_key_is_refused(secret_key):
+    with pytest.raises(ValidationError, match="random characters"):
+        Settings(**REQUIRED | {"secret_key": secret_key})
+
+
+def test_incomplete_provider_is_refused():
+    with pytest.raises(ValidationError, match="missing: GOOGLE_CLIENT_SECRET"):
+        Settings(**REQUIRED, google_client_id="client")
+
+
+def test_malformed_apple_key_is_refused():
+    with pytest.raises(ValidationError, match="PEM"):
+        Settings(**REQUIRED, apple_private_key="AuthKey.p8")
+
+
+@pytest.mark.parametrize("setting_overrides", [{"ios_app_ids": "TEAM.app.lowtop"}])
+def test_ios_association_names_the_sign_in_link(client):
+    body = client.get("/.well-known/apple-app-site-association").json()
+
+    assert body["applinks"]["details"] == [
+        {"appIDs": ["TEAM.app.lowtop"], "components": [{"/": "/auth/email-link"}]}
+    ]
+
+
+@pytest.mark.parametrize(
+    "setting_overrides",
+    [{"android_package": "app.lowtop", "android_certificate_fingerprints": "AA:01, BB:02"}],
+)
+def test_android_association_lists_the_certificates(client):
+    (statement,) = client.get("/.well-known/assetlinks.json").json()
+
+    assert statement["target"]["sha256_cert_fingerprints"] == ["AA:01", "BB:02"]
+
+
+@pytest.mark.parametrize("name", ["apple-app-site-association", "assetlinks.json"])
+def test_unconfigured_association_is_absent(client, name):
+    assert client.get(f"/.well-known/{name}").status_code == 404
