@@ -24,6 +24,14 @@ _UPDATE_SHOP_COUNTS = text("""
     WHERE id = ANY(:product_ids)
 """)
 
+# Deals hold a copy of the product's fields by which they are filtered.
+_UPDATE_DEALS = text("""
+    UPDATE deals SET category = products.category, size_chart_id = products.size_chart_id
+    FROM products JOIN offers ON offers.product_id = products.id
+    WHERE products.id = ANY(:product_ids) AND deals.offer_id = offers.id
+        AND (deals.category, deals.size_chart_id) <> (products.category, products.size_chart_id)
+""")
+
 
 def refresh_products(session: Session, product_ids: Collection[UUID]) -> None:
     """Update the fields that staff have not corrected, and the size chart that they imply."""
@@ -54,6 +62,7 @@ def refresh_products(session: Session, product_ids: Collection[UUID]) -> None:
                 product.size_chart_id = chart_id
                 rekey_assumed_sizes(session, product)
         session.flush()
+        session.execute(_UPDATE_DEALS, {"product_ids": chunk_ids})
 
 
 def update_shop_counts(session: Session, product_ids: Sequence[UUID]) -> None:

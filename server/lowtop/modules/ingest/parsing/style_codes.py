@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from lowtop.modules.catalog.identifiers import normalize_style_code
 from lowtop.modules.ingest.parsing.brands import get_brand_key
+from lowtop.modules.ingest.parsing.colours import has_colour_word
 
 MAX_STYLE_CODE_LENGTH = 40
 MAX_STYLE_CODE_COUNT = 4
@@ -78,8 +79,8 @@ def remove_style_codes(title: str, codes: Iterable[str]) -> str:
 def remove_size_suffix(value: str, size: str, *, is_title: bool = False) -> str:
     """Remove the row's `size` from the end of a style code or title, so that sizes share it.
 
-    In a title the size must follow punctuation or a word such as `Size`: `Kayano 14` in size 14
-    keeps its number.
+    In a title, a whole number must follow punctuation, a colour or a word such as `Size`:
+    `Pegasus 41` in size 41 keeps its number.
     """
     if not value or not size:
         return value
@@ -88,7 +89,10 @@ def remove_size_suffix(value: str, size: str, *, is_title: bool = False) -> str:
         return value
     head = text[: -len(size)][-200:]
     lead_in = _SIZE_LEAD_IN.search(head)
-    if lead_in is None or not (lead_in[0].strip() if is_title else lead_in[0]):
+    if lead_in is None or not lead_in[0]:
+        return value
+    is_bare_number = size.isdigit() and lead_in[0].isspace()
+    if is_title and is_bare_number and not has_colour_word(head.rstrip().rpartition(" ")[2]):
         return value
     return text[: len(text) - len(size) - len(lead_in[0])]
 

@@ -47,6 +47,7 @@ def parse_title(title: str, brand: str, colour: str = "") -> ProductName:
     colourway = title_colourway if has_colour_word(title_colourway) or not colour else colour
     if brand == "Jordan":
         model = re.sub(r"^(?:jordan )?(?=\d)", "Air Jordan ", model, flags=re.IGNORECASE)
+        model = model.removeprefix("Jordan ")
     colourway = re.sub(r"\s*/\s*", " / ", colourway)
     return ProductName(_format_name(model), _format_name(colourway))
 

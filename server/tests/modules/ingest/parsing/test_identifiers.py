@@ -92,15 +92,18 @@ def test_size_suffix_is_removed_from_a_code(value, size, expected):
 
 
 @pytest.mark.parametrize(
-    ("title", "expected"),
+    ("title", "size", "expected"),
     [
-        ("Gel-Kayano 14 - Size 14", "Gel-Kayano 14"),
-        ("Gel-Kayano 14 (US 14)", "Gel-Kayano 14"),
-        ("Gel-Kayano 14", "Gel-Kayano 14"),
+        ("Pegasus 41 - Size 41", "41", "Pegasus 41"),
+        ("Pegasus 41 (EU 41)", "41", "Pegasus 41"),
+        ("Pegasus 41 White 41", "41", "Pegasus 41 White"),
+        ("Pegasus 41 42.5", "42.5", "Pegasus 41"),
+        ("Club Hoodie M", "M", "Club Hoodie"),
+        ("Pegasus 41", "41", "Pegasus 41"),
     ],
 )
-def test_size_suffix_of_a_title_needs_a_separator(title, expected):
-    assert remove_size_suffix(title, "14", is_title=True) == expected
+def test_size_suffix_is_removed_unless_it_can_be_the_model_number(title, size, expected):
+    assert remove_size_suffix(title, size, is_title=True) == expected
 
 
 @pytest.mark.parametrize(
