@@ -13,6 +13,8 @@ import { Text } from './Text';
 
 interface ProductRowProps {
   product: Schemas['ProductSummary'];
+  /** Shown after the brand. */
+  size?: string;
   /** A line under the name, such as the shop. */
   detail: string;
   /** Prices. They form a column at the right, or a line under the name on a narrow screen. */
@@ -20,14 +22,14 @@ interface ProductRowProps {
 }
 
 /** A product's picture and name, for the inside of a list's card. */
-export function ProductRow({ product, detail, prices }: ProductRowProps) {
+export function ProductRow({ product, size, detail, prices }: ProductRowProps) {
   const isNarrow = useIsNarrow();
   return (
     <View style={styles.row}>
       <ProductImage url={product.imageUrl} category={product.category} style={styles.image} />
       <View style={styles.texts}>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {product.brand}
+          {size ? `${product.brand} · ${size}` : product.brand}
         </Text>
         <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {getProductName(product)}

@@ -10,7 +10,8 @@ import { useDealPresentation } from './useDealPresentation';
 import type { Deal } from './useDeals';
 
 export function DealRow({ deal }: { deal: Deal }) {
-  const { price, oldPrice, drop, detail, accessibilityLabel, openDeal } = useDealPresentation(deal);
+  const { price, oldPrice, drop, shop, size, accessibilityLabel, openDeal } =
+    useDealPresentation(deal);
   return (
     <Card
       padding={spacing.sm}
@@ -21,7 +22,8 @@ export function DealRow({ deal }: { deal: Deal }) {
     >
       <ProductRow
         product={deal.product}
-        detail={detail}
+        size={size}
+        detail={shop}
         prices={
           <>
             <Badge label={drop} tone="success" />

@@ -26,7 +26,8 @@ interface FeaturedDealCardProps {
 export function FeaturedDealCard({ deal, rank, width }: FeaturedDealCardProps) {
   const { t } = useTranslation('deals');
   const isNarrow = useIsNarrow();
-  const { price, oldPrice, drop, detail, accessibilityLabel, openDeal } = useDealPresentation(deal);
+  const { price, oldPrice, drop, shop, size, accessibilityLabel, openDeal } =
+    useDealPresentation(deal);
   const { product } = deal;
   const rankLabel = rank === 1 ? t('featured.biggest') : t('featured.rank', { rank });
 
@@ -51,10 +52,10 @@ export function FeaturedDealCard({ deal, rank, width }: FeaturedDealCardProps) {
               {rankLabel}
             </Text>
             <Text variant={isNarrow ? 'subtitle' : 'section'} numberOfLines={2}>
-              {product.brand} {product.model}
+              {product.model}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {detail}
+              {`${product.brand} · ${size}\n${shop}`}
             </Text>
           </View>
           <View>

@@ -23,18 +23,18 @@ export function useDealPresentation(deal: Deal) {
     deal.isInRequestedSize || deal.sizeCount === 1
       ? formatSize(deal.size, sizeSystem)
       : t('sizeCount', { count: deal.sizeCount });
-  const shopPrice = isApproximate && formatMoney(deal.shopPriceCents, deal.shopCurrency);
-  const detail = [deal.shop.name, shopPrice, size.replaceAll(' ', '\u00a0')]
-    .filter(Boolean)
-    .join(' · ');
+  const shop = isApproximate
+    ? `${deal.shop.name} · ${formatMoney(deal.shopPriceCents, deal.shopCurrency)}`
+    : deal.shop.name;
   const name = `${deal.product.brand} ${getProductName(deal.product)}`;
 
   return {
     price,
     oldPrice,
-    detail,
+    shop,
+    size,
     drop: deal.dropPct < 1 ? t('smallDrop') : t('drop', { percentage }),
-    accessibilityLabel: t('dealLabel', { name, price, oldPrice, percentage, detail }),
+    accessibilityLabel: t('dealLabel', { name, price, oldPrice, percentage, shop, size }),
     openDeal: () => openProduct(deal.product, deal.size.key),
   };
 }

@@ -19,20 +19,15 @@ export function ArticleProductCard({ product }: { product: Schemas['PricedProduc
 
   const getDetail = () => {
     if (!offer) return isSizeApplied ? t('product.noOffersInSize') : t('common:noOffers');
-    const isConverted = offer.currency !== offer.shopCurrency;
-    return [
-      offer.shop.name,
-      isConverted && formatMoney(offer.shopPriceCents, offer.shopCurrency),
-      isSizeApplied && formatSize(offer.size, sizeSystem),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    if (offer.currency === offer.shopCurrency) return offer.shop.name;
+    return `${offer.shop.name} · ${formatMoney(offer.shopPriceCents, offer.shopCurrency)}`;
   };
 
   return (
     <Card padding={spacing.sm} onPress={() => openProduct(product)} testID="article-product">
       <ProductRow
         product={product}
+        size={offer && isSizeApplied ? formatSize(offer.size, sizeSystem) : undefined}
         detail={getDetail()}
         prices={
           offer && (

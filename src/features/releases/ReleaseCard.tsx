@@ -14,7 +14,7 @@ import { spacing } from '@/theme/tokens';
 
 import type { Release } from './useReleases';
 
-const MAX_NAMED_SHOP_COUNT = 3;
+const MAX_NAMED_SHOP_COUNT = 2;
 
 export function ReleaseCard({ release: { product, shops } }: { release: Release }) {
   const { t } = useTranslation('releases');

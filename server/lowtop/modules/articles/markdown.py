@@ -4,12 +4,13 @@ No HTML is produced or interpreted. `[[CW2288-111]]` names a product by style co
 """
 
 import re
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, field
+from itertools import count, repeat
 from typing import Literal
 
 from markdown_it import MarkdownIt
-from markdown_it.tree import SyntaxTreeNode
+from markdown_it.token import Token
 
 from lowtop.modules.articles.images import HTTP_URL, resolve_image_url
 from lowtop.modules.articles.schemas import (
@@ -47,90 +48,91 @@ def build_blocks(
 ) -> list[Block]:
     """`products` maps a reference to its product. Any other reference stays text."""
     builder = _BlockBuilder(products, public_url)
-    builder.add_nodes(SyntaxTreeNode(_PARSER.parse(markdown)).children, _Container())
+    for token in _PARSER.parse(markdown):
+        builder.add_token(token)
     return builder.blocks
 
 
 @dataclass
-class _Container:
-    """The quote or list item around a node."""
-
-    text_type: TextType = "paragraph"
-    list_depth: int | None = None
-    marker: str = ""
-
-
-@dataclass
 class _BlockBuilder:
+    """Reads the parser's flat token stream, so that deep nesting needs no recursion."""
+
     products: Mapping[str, PricedProduct]
     public_url: str
     blocks: list[Block] = field(default_factory=list)
     # The images and product cards that follow the text being read.
     attachments: list[Block] = field(default_factory=list)
+    # One entry for each open heading or quote, after the default.
+    text_types: list[TextType] = field(default_factory=lambda: ["paragraph"])
+    # One entry for each open list.
+    marker_iterators: list[Iterator[str]] = field(default_factory=list)
+    marker: str = ""
 
-    def add_nodes(self, nodes: Sequence[SyntaxTreeNode], container: _Container) -> None:
-        for node in nodes:
-            match node.type:
-                case "heading":
-                    is_major = node.tag in ("h1", "h2")
-                    self._add_inline(node, _Container("heading" if is_major else "subheading"))
-                case "paragraph":
-                    self._add_inline(node, container)
-                case "blockquote":
-                    self.add_nodes(node.children, _Container("quote"))
-                case "bullet_list" | "ordered_list":
-                    self._add_list(node, container)
-                case "fence" | "code_block":
-                    self._add_text([TextSpan(text=node.content.rstrip(), is_code=True)], container)
-                case "hr":
-                    self.blocks.append(DividerBlock())
-            # A list stays in one piece: the attachments of its items follow its last item.
-            if container.list_depth is None:
-                self.blocks += self.attachments
-                self.attachments = []
+    def add_token(self, token: Token) -> None:
+        match token.type:
+            case "heading_open":
+                self.text_types.append("heading" if token.tag in ("h1", "h2") else "subheading")
+            case "blockquote_open":
+                self.text_types.append("quote")
+            case "heading_close" | "blockquote_close":
+                self.text_types.pop()
+            case "bullet_list_open":
+                self.marker_iterators.append(repeat(BULLET))
+            case "ordered_list_open":
+                numbers = count(int(token.attrs.get("start", 1)))
+                self.marker_iterators.append(f"{number}." for number in numbers)
+            case "bullet_list_close" | "ordered_list_close":
+                self.marker_iterators.pop()
+            case "list_item_open":
+                self.marker = next(self.marker_iterators[-1])
+            case "inline":
+                self._add_inline(token)
+            case "fence" | "code_block":
+                self._add_text([TextSpan(text=token.content.rstrip(), is_code=True)])
+            case "hr":
+                self.blocks.append(DividerBlock())
+        # A list stays in one piece: the attachments of its items follow its last item.
+        if not self.marker_iterators:
+            self.blocks += self.attachments
+            self.attachments = []
 
-    def _add_list(self, node: SyntaxTreeNode, container: _Container) -> None:
-        depth = 0 if container.list_depth is None else container.list_depth + 1
-        for number, item in enumerate(node.children, start=int(node.attrs.get("start", 1))):
-            marker = f"{number}." if node.type == "ordered_list" else BULLET
-            self.add_nodes(item.children, _Container(list_depth=depth, marker=marker))
-
-    def _add_inline(self, node: SyntaxTreeNode, container: _Container) -> None:
-        [inline] = node.children
+    def _add_inline(self, inline: Token) -> None:
         reference = PRODUCT_REFERENCE.fullmatch(inline.content)
-        if reference and reference[1] in self.products and container == _Container():
+        is_plain_paragraph = self.text_types == ["paragraph"] and not self.marker_iterators
+        if reference and reference[1] in self.products and is_plain_paragraph:
             self.blocks.append(ProductBlock(product=self.products[reference[1]]))
         else:
-            self._add_text(self._read_spans(inline), container)
+            self._add_text(self._read_spans(inline))
 
-    def _add_text(self, spans: list[TextSpan], container: _Container) -> None:
+    def _add_text(self, spans: list[TextSpan]) -> None:
         if not any(span.text.strip() for span in spans):
             return
-        if container.list_depth is None:
-            self.blocks.append(TextBlock(type=container.text_type, spans=spans))
+        if self.marker_iterators:
+            depth = len(self.marker_iterators) - 1
+            self.blocks.append(ListItemBlock(depth=depth, marker=self.marker, spans=spans))
+            self.marker = ""
         else:
-            depth, marker = container.list_depth, container.marker
-            self.blocks.append(ListItemBlock(depth=depth, marker=marker, spans=spans))
-            container.marker = ""
+            self.blocks.append(TextBlock(type=self.text_types[-1], spans=spans))
 
-    def _read_spans(self, inline: SyntaxTreeNode) -> list[TextSpan]:
+    def _read_spans(self, inline: Token) -> list[TextSpan]:
         spans: list[TextSpan] = []
-        pending = [(node, TextSpan(text="")) for node in reversed(inline.children)]
-        while pending:
-            node, style = pending.pop()
-            match node.type:
+        styles = [TextSpan(text="")]
+        for token in inline.children or []:
+            style = styles[-1]
+            match token.type:
+                case "strong_open" | "em_open" | "link_open":
+                    styles.append(_apply_style(token, style))
+                case "strong_close" | "em_close" | "link_close":
+                    styles.pop()
                 case "text":
-                    spans += self._split_references(node.content, style)
+                    spans += self._split_references(token.content, style)
                 case "code_inline":
-                    spans.append(style.model_copy(update={"text": node.content, "is_code": True}))
+                    spans.append(style.model_copy(update={"text": token.content, "is_code": True}))
                 case "softbreak" | "hardbreak":
-                    text = " " if node.type == "softbreak" else "\n"
+                    text = " " if token.type == "softbreak" else "\n"
                     spans.append(style.model_copy(update={"text": text}))
                 case "image":
-                    self._attach_image(str(node.attrs["src"]), node.content)
-                case _:
-                    child_style = _apply_style(node, style)
-                    pending += [(child, child_style) for child in reversed(node.children)]
+                    self._attach_image(str(token.attrs["src"]), token.content)
         return [span for span in spans if span.text]
 
     def _split_references(self, text: str, style: TextSpan) -> list[TextSpan]:
@@ -153,8 +155,8 @@ class _BlockBuilder:
             self.attachments.append(ImageBlock(url=url, description=description))
 
 
-def _apply_style(node: SyntaxTreeNode, style: TextSpan) -> TextSpan:
-    if node.type == "link":
-        url = str(node.attrs["href"])
+def _apply_style(token: Token, style: TextSpan) -> TextSpan:
+    if token.type == "link_open":
+        url = str(token.attrs["href"])
         return style.model_copy(update={"url": url if HTTP_URL.fullmatch(url) else None})
-    return style.model_copy(update={"is_bold" if node.type == "strong" else "is_italic": True})
+    return style.model_copy(update={"is_bold" if token.tag == "strong" else "is_italic": True})

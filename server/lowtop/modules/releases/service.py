@@ -39,12 +39,12 @@ def list_releases(
 ) -> Page[Release]:
     statement = (
         select_upcoming_products(now)
-        .with_only_columns(Product.id, LISTING_SHOPS)
+        .with_only_columns(Product.id, LISTING_SHOPS.label("shops"))
         .offset(offset)
         .limit(PAGE_SIZE + 1)
     )
     rows = session.connection().execute(statement, {"country": country, "now": now}).all()
-    shops_by_product_id = dict(rows[:PAGE_SIZE])
+    shops_by_product_id = {row.id: row.shops for row in rows[:PAGE_SIZE]}
     products = list_priced_products(
         session, list(shops_by_product_id), charts, SizePreference(), country, now
     )

@@ -7,7 +7,7 @@
     <h1>{{ title }}</h1>
     {% if note %}<p class="muted">{{ note }}</p>{% endif %}
   </div>
-  {% if caller %}{{ caller() }}{% endif %}
+  {% if caller is defined %}{{ caller() }}{% endif %}
 </div>
 {% endmacro %}
 
