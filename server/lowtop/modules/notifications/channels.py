@@ -14,6 +14,10 @@ from lowtop.modules.users.models import PushRegistration, User
 def register_push_token(session: Session, user: User, device_id_hash: str, token: str) -> None:
     """Store the phone's token, which moves here from any earlier device id of that phone."""
     session.execute(select(func.pg_advisory_xact_lock(func.hashtext(token))))
+    registration = session.get(PushRegistration, device_id_hash)
+    if user.device_id_hash and registration and registration.user_id != user.id:
+        # A device id alone must not reach the account that this phone has signed in to.
+        return
     delete_push_tokens(session, [token])
     values = {"user_id": user.id, "token": token}
     session.execute(
