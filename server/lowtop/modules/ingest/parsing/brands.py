@@ -85,6 +85,7 @@ def get_brand_names(brand: str) -> tuple[str, ...]:
     return (brand, *(name for name in _ALIASES_BY_BRAND.get(brand, ()) if name != "On Cloud"))
 
 
+@lru_cache(maxsize=4096)
 def _find_known_brand(value: str) -> str:
     name = " ".join(split_words(value))
     match = _KNOWN_NAME.match(name)

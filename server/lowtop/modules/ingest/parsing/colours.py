@@ -1,5 +1,7 @@
 """Recognises colour words in names."""
 
+from functools import lru_cache
+
 from lowtop.modules.ingest.parsing.text import split_words
 
 _WORDS_BY_FAMILY = {
@@ -22,6 +24,7 @@ _MODIFIERS = frozenset(
 )
 
 
+@lru_cache(maxsize=4096)
 def has_colour_word(text: str) -> bool:
     return not _COLOUR_WORDS.isdisjoint(split_words(text))
 

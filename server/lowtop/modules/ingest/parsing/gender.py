@@ -26,15 +26,15 @@ _TITLE_MARKERS = {
     r"|(?-i:W)(?![/.])",
     Gender.MEN: r"m[ae]n['’]?s|(?:for )?men|herren|(?:para |de )?hombre",
 }
-_TITLE_PATTERNS = {
-    gender: re.compile(rf"[(\[]?(?<![\w'’-])(?:{marker})(?![\w'’-])[)\]]?", re.IGNORECASE)
-    for gender, marker in _TITLE_MARKERS.items()
-}
+_NAMED_MARKERS = "|".join(f"(?P<{gender}>{marker})" for gender, marker in _TITLE_MARKERS.items())
+_TITLE_MARKER = re.compile(
+    rf"[(\[]?(?<![\w'’-])(?:{_NAMED_MARKERS})(?![\w'’-])[)\]]?", re.IGNORECASE
+)
 
 
 def parse_gender(title: str, gender: str, age_group: str, *category_texts: str) -> Gender | None:
     """Return the gender that the row states, or None if it states none or is unisex."""
-    title_genders = {key for key, pattern in _TITLE_PATTERNS.items() if pattern.search(title)}
+    title_genders = {match.lastgroup for match in _TITLE_MARKER.finditer(title)}
     column_genders = _find_genders(_WORD_BY_INITIAL.get(gender.lower(), gender))
     if Gender.KIDS in title_genders | column_genders | _find_genders(age_group):
         return Gender.KIDS
@@ -47,9 +47,7 @@ def parse_gender(title: str, gender: str, age_group: str, *category_texts: str) 
 
 
 def remove_gender_markers(title: str) -> str:
-    for pattern in _TITLE_PATTERNS.values():
-        title = pattern.sub(" ", title)
-    return title
+    return _TITLE_MARKER.sub(" ", title)
 
 
 @lru_cache(maxsize=1024)

@@ -11,7 +11,7 @@ from lowtop.modules.ingest.parsing.brands import resolve_brand
 from lowtop.modules.ingest.parsing.categories import parse_category
 from lowtop.modules.ingest.parsing.gender import parse_gender
 from lowtop.modules.ingest.parsing.style_codes import parse_style_codes, remove_style_codes
-from lowtop.modules.ingest.parsing.text import build_text_key, clean_text, parse_url
+from lowtop.modules.ingest.parsing.text import clean_text, parse_url
 from lowtop.modules.ingest.parsing.titles import parse_title
 from lowtop.modules.sizes.schemas import Gender
 
@@ -53,7 +53,7 @@ def parse_listing(
     title = clean_text(title)[: limits.MAX_TITLE_LENGTH]
     colourway, tags = clean_text(colourway)[: limits.MAX_TITLE_LENGTH], clean_text(tags)
     category, product_type = clean_text(category), clean_text(product_type)
-    if not build_text_key(title):
+    if not any(map(str.isalnum, title)):
         raise RowRejectedError(IssueCode.MISSING_TITLE, "The row has no title.")
     if product_type.casefold() == "placeholder":
         raise RowRejectedError(

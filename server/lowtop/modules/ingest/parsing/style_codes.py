@@ -55,8 +55,8 @@ def parse_style_codes(brand: str, value: str, other_texts: Iterable[str] = ()) -
     """Return the codes in the style code field `value`, else the code in one of `other_texts`."""
     brand_key = get_brand_key(brand)
     code = value.upper()
-    compact_code = normalize_style_code(code)
-    if codes := _find_shaped_codes(brand_key, code) or _find_shaped_codes(brand_key, compact_code):
+    codes = _find_shaped_codes(brand_key, code)
+    if codes := codes or _find_shaped_codes(brand_key, normalize_style_code(code)):
         # A bare number of the right length can still be the shop's internal id.
         return StyleCodes(codes[:MAX_STYLE_CODE_COUNT], is_verified=not code.isdigit())
     for text in other_texts:

@@ -34,6 +34,7 @@ def split_words(value: str) -> list[str]:
     )
 
 
+@lru_cache(maxsize=1024)
 def build_text_key(value: str) -> str:
     """Return a key that is equal for spellings that differ in case, accents or punctuation."""
     return "".join(split_words(value))
