@@ -29,7 +29,7 @@ test('the chart reports both prices of a day', async ({ app, backend, page }) =>
 
   await expect(page.getByTestId('compare-history').getByRole('slider')).toHaveAttribute(
     'aria-valuetext',
-    /Shadow 6000 .*: €100\.00\nSamba OG .*: €\d+/,
+    /Shadow 6000: €100\.00\nSamba OG: €\d+/,
   );
 });
 

@@ -1,6 +1,18 @@
 import type { Schemas } from '@/services/api/types';
 
-import { expect, getBarcode, STYLE_CODES, test, type Backend, type PreviewApp } from './support';
+import {
+  PRODUCTS,
+  expect,
+  getBarcode,
+  STYLE_CODES,
+  test,
+  type Backend,
+  type PreviewApp,
+} from './support';
+import { parseDay } from '../dev/stand-in/calendar';
+import { listProductsOf } from '../dev/stand-in/shops/assortment';
+import { listOfferSizes } from '../dev/stand-in/shops/offers';
+import { getPeriod, SHOPS } from '../dev/stand-in/shops/shops';
 
 async function getProduct(app: PreviewApp, backend: Backend, styleCode: string) {
   const productId = await backend.findProductId(styleCode);
@@ -42,3 +54,30 @@ test('a price change at the stand-in reaches the API', async ({ app, backend }) 
   const product = await getProduct(app, backend, STYLE_CODES.singleShop);
   expect(product.anySize.bestPriceCents).toBe(8900);
 });
+
+test('the catalogue has at least 300 products, each with its own style code', () => {
+  const styleCodes = new Set(PRODUCTS.map(({ styleCode }) => styleCode));
+
+  expect(styleCodes.size).toBe(PRODUCTS.length);
+  expect(styleCodes.size).toBeGreaterThanOrEqual(300);
+});
+
+function countPriceDrops(country: string, day: number): number {
+  return SHOPS.filter(
+    (shop) => shop.shipsTo.includes(country) && getPeriod(shop, day) !== getPeriod(shop, day - 1),
+  ).flatMap((shop) =>
+    listProductsOf(shop).filter((product) => {
+      const getPrice = (priceDay: number) =>
+        listOfferSizes(shop, product, priceDay, [])[0]?.priceCents ?? 0;
+      return getPrice(day) < getPrice(day - 1);
+    }),
+  ).length;
+}
+
+for (const country of ['ES', 'GB', 'US']) {
+  test(`shops that ship to ${country} drop prices on each of 120 days`, () => {
+    const days = Array.from({ length: 120 }, (_, index) => parseDay('2027-01-01') + index);
+
+    expect(days.filter((day) => countPriceDrops(country, day) === 0)).toEqual([]);
+  });
+}

@@ -33,10 +33,8 @@ describeVariants(() => {
     await page.getByRole('button', { name: t('common:retry') }).scrollIntoViewIfNeeded();
     await capture('offline');
 
-    await page
-      .getByRole('button', { name: t('compare:slot.replace') })
-      .first()
-      .click();
+    await page.getByTestId('compare-slot-0').getByText(t('compare:slot.replace')).click();
+    await expect(picker).toBeInViewport({ ratio: 0.95 });
     await picker.getByRole('searchbox').fill('gel');
     await expect(picker.getByText(t('common:failure.offline.title'))).toBeVisible();
     await capture('picker-offline');

@@ -1,4 +1,3 @@
-import type { Silhouette } from '../catalog/types';
 import {
   renderCrewneck,
   renderHoodie,
@@ -7,11 +6,14 @@ import {
   renderTee,
   renderTrackJacket,
 } from './clothing';
-import { createBasketballMid, createCourtLow, createHighTop, createTerrace } from './courtShoes';
+import { createBasketballMid, createCourtLow, createHighTop } from './courtShoes';
+import { createMaxCushion } from './maxCushionShoe';
 import { createPalette, type Palette } from './palette';
-import { createMaxCushion, createRunner, createTechRunner, createTrail } from './runningShoes';
+import { createRunner, createTechRunner, createTrail } from './runningShoes';
 import { renderShoe } from './shoe';
+import { createTerrace } from './terraceShoe';
 import { createCanvasHigh, createSkate } from './vulcanizedShoes';
+import type { Silhouette } from '../catalog/types';
 
 const RENDERERS: Record<Silhouette, (palette: Palette) => string> = {
   courtLow: (palette) => renderShoe(createCourtLow(palette)),

@@ -48,8 +48,10 @@ export function HistoryComparison({ comparison }: { comparison: Comparison }) {
   // An offline copy can be in the currency of a previous delivery country.
   const columns = loadedColumns.filter(({ product }) => product.currency === currency);
   const { startDate, histories } = alignHistories(columns);
+  // The tooltip covers the chart, so it uses only the part of each name that differs.
+  const isSameModel = columns[0]?.product.model === columns[1]?.product.model;
   const series = columns.map(({ product }, index) => ({
-    label: getProductName(product),
+    label: isSameModel ? product.colourway : product.model,
     prices: histories[index] ?? [],
   }));
   const hasPrice = histories.flat().some((price) => price !== null);
@@ -62,8 +64,8 @@ export function HistoryComparison({ comparison }: { comparison: Comparison }) {
           <>
             <PriceChart series={series} startDate={startDate} currency={currency} />
             <View style={styles.legend}>
-              {series.map(({ label }, index) => (
-                <LegendEntry key={index} seriesIndex={index} label={label} />
+              {columns.map(({ product }, index) => (
+                <LegendEntry key={index} seriesIndex={index} label={getProductName(product)} />
               ))}
             </View>
           </>

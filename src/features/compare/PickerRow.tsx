@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PressableScale } from '@/components/PressableScale';
@@ -17,11 +18,13 @@ interface PickerRowProps {
     Schemas['ProductSummary'],
     'brand' | 'model' | 'colourway' | 'category' | 'imageUrl'
   >;
+  /** Undefined for a recent product, whose current price is unknown. */
   bestOffer?: Schemas['BestOffer'] | null;
   onPress: () => void;
 }
 
 export function PickerRow({ product, bestOffer, onPress }: PickerRowProps) {
+  const { t } = useTranslation();
   const { formatOfferPrice } = useFormat();
   return (
     <PressableScale pressedScale={0.98} onPress={onPress} style={styles.row}>
@@ -35,6 +38,11 @@ export function PickerRow({ product, bestOffer, onPress }: PickerRowProps) {
         </Text>
       </View>
       {bestOffer && <Text variant="bodyStrong">{formatOfferPrice(bestOffer)}</Text>}
+      {bestOffer === null && (
+        <Text variant="caption" color="textSecondary">
+          {t('noOffers')}
+        </Text>
+      )}
     </PressableScale>
   );
 }
