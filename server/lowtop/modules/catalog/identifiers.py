@@ -4,6 +4,7 @@ import re
 
 BARCODE_LENGTH = 14
 BARCODE_PATTERN = re.compile(r"[0-9]{12,14}")
+DIGIT_VALUES = bytes.maketrans(b"0123456789", bytes(range(10)))
 STYLE_CODE_SEPARATORS = re.compile(r"[\s._\-‐-―−]+")
 
 
@@ -12,7 +13,8 @@ def normalize_barcode(text: str) -> str | None:
     if not BARCODE_PATTERN.fullmatch(text):
         return None
     code = text.zfill(BARCODE_LENGTH)
-    weighted_sum = 3 * sum(map(int, code[::2])) + sum(map(int, code[1::2]))
+    digits = code.encode().translate(DIGIT_VALUES)
+    weighted_sum = 3 * sum(digits[::2]) + sum(digits[1::2])
     # An all-zero code has a valid check digit, but feeds write it for "none".
     return code if weighted_sum and weighted_sum % 10 == 0 else None
 
