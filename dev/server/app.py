@@ -1,5 +1,6 @@
 """The real API, with CORS for the browser preview and control routes under /dev."""
 
+from decimal import Decimal
 from pathlib import Path
 from tempfile import NamedTemporaryFile
 from typing import Annotated
@@ -16,8 +17,11 @@ from lowtop.modules.ingest.schemas import FeedRunReport
 from lowtop.modules.ingest.service import ingest_feed
 from lowtop.modules.ingest.tasks import TASKS as INGEST_TASKS
 from lowtop.modules.shops.config import ShopConfig
+from lowtop.modules.shops.rates import save_rates
+from lowtop.modules.shops.rates_file import ReferenceRate
 from lowtop.modules.shops.service import find_shop, save_shop
 from lowtop.modules.users.models import User
+from lowtop.shared.clock import get_madrid_date
 from lowtop.shared.dependencies import AppSettings, DbSession, Now, ReadSession
 from lowtop.shared.schemas import ApiModel
 from lowtop.shared.settings import Settings
@@ -64,6 +68,14 @@ def create_control_router(clock: AdjustableClock) -> APIRouter:
             file.write(upload.feed.encode())
             file.flush()
             return ingest_feed(session, upload.shop.slug, Path(file.name), now)
+
+    @router.put("/rates")
+    def set_rates(units_per_euro: dict[str, Decimal], session: DbSession, now: Now) -> None:
+        rates = {
+            currency: ReferenceRate(units, get_madrid_date(now))
+            for currency, units in units_per_euro.items()
+        }
+        save_rates(session, rates, now)
 
     @router.post("/tasks")
     def run_tasks(settings: AppSettings) -> None:

@@ -48,6 +48,11 @@ export class Backend {
     );
   }
 
+  /** Imports today's exchange rates, in units per euro: `{ GBP: 0.9 }`. */
+  async setRates(unitsPerEuro: Record<string, number>): Promise<void> {
+    await requestJson('PUT', `${this.apiUrl}/dev/rates`, unitsPerEuro);
+  }
+
   /** Runs each worker task once, except the polling of feeds. No worker runs otherwise. */
   async runTasks(): Promise<void> {
     await requestJson('POST', `${this.apiUrl}/dev/tasks`);
