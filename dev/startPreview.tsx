@@ -53,10 +53,18 @@ async function seedFirstLaunch({ preferences, deviceId }: PreviewConfig, service
   if (deviceId) await saveSession(services.secureStorage, { deviceId, account: null });
 }
 
+/** A browser scrolls a clipping view to reveal a focused input, which displaces an opening sheet. */
+function undoClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+
 /** Runs the app in a browser, for screenshots and end-to-end tests. */
 export function startPreview(config: PreviewConfig): void {
   // react-native-web lacks this function, and BottomSheetTextInput calls it on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  addEventListener('scroll', undoClippedScroll, { capture: true });
 
   const services = createPreviewServices(config);
   globalThis.lowtopFakes = services;

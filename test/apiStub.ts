@@ -5,6 +5,7 @@ import type { Method, PathWith, ResponseBody } from '@/services/api/operationTyp
 export interface StubRequest {
   method: string;
   path: string;
+  /** Empty unless the route is stubbed. */
   pathParameters: Record<string, string>;
   query: Record<string, unknown>;
   body: any;

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
@@ -14,8 +14,9 @@ const DISABLED = { disabled: true };
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'stickyHeaderIndices' | 'testID'
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'numColumns' | 'stickyHeaderIndices' | 'testID'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   query: UseInfiniteQueryResult<unknown>;
   items: Item[];
   /** Stays on screen in every state. */
@@ -53,6 +54,8 @@ export function PagedList<Item>({
     <FlashList
       {...listProps}
       data={items}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       maintainVisibleContentPosition={DISABLED}
       contentContainerStyle={{ paddingBottom }}

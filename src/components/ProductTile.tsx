@@ -15,7 +15,7 @@ const IMAGE_ASPECT_RATIO = 1.3;
 
 interface ProductTileProps {
   product: Schemas['PricedProduct'];
-  /** Follows the brand, such as a style code. */
+  /** Precedes the brand, such as a style code. */
   caption?: string | null;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -32,7 +32,7 @@ export function ProductTile({ product, caption, onPress, style }: ProductTilePro
       <ProductImage url={product.imageUrl} category={product.category} style={styles.image} />
       <View style={styles.texts}>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {caption ? `${product.brand} · ${caption}` : product.brand}
+          {caption ? `${caption} · ${product.brand}` : product.brand}
         </Text>
         <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {getProductName(product)}

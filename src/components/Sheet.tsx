@@ -157,7 +157,12 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  background: { borderRadius: radius.sheet, backgroundColor: colors.card },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
   handle: { width: 40, backgroundColor: colors.border },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   fullContent: { flex: 1 },

@@ -2,9 +2,9 @@ import { Text } from './Text';
 
 export function Wordmark() {
   return (
-    <Text variant="title" aria-label="Lowtop">
+    <Text allowFontScaling={false} variant="title" aria-label="Lowtop">
       lowtop
-      <Text variant="title" color="accent">
+      <Text allowFontScaling={false} variant="title" color="accent">
         .
       </Text>
     </Text>

@@ -1,3 +1,5 @@
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
+
 import { countryNames } from './countryNames';
 import type { Language } from './languages';
 
@@ -16,17 +18,9 @@ export function getCountryName(code: string, language: Language): string {
   return countryNames[code]?.[language] ?? code;
 }
 
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
-
 /** Matches names in either language and abbreviations, ignoring case and accents. */
 export function searchCountries(query: string, language: Language, firstCode: string): Country[] {
-  const normalizedQuery = normalizeName(query);
+  const normalizedQuery = normalizeSearchText(query);
   return Object.entries(countryNames)
     .map(([code, names]) => {
       const abbreviation = code === 'GB' ? 'UK' : code;
@@ -34,8 +28,9 @@ export function searchCountries(query: string, language: Language, firstCode: st
       const isFirst = normalizedQuery === '' ? code === firstCode : isAbbreviation;
       return {
         country: { code, name: names[language], abbreviation },
-        isMatch: isFirst || normalizeName(`${names.en}|${names.es}`).includes(normalizedQuery),
-        sortKey: isFirst ? '' : normalizeName(names[language]),
+        isMatch:
+          isFirst || normalizeSearchText(`${names.en}|${names.es}`).includes(normalizedQuery),
+        sortKey: isFirst ? '' : normalizeSearchText(names[language]),
       };
     })
     .filter((entry) => entry.isMatch)

@@ -1,10 +1,12 @@
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_500Medium_Italic } from '@expo-google-fonts/plus-jakarta-sans/500Medium_Italic';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
 
 export const fontAssets = {
   PlusJakartaSans_500Medium,
+  PlusJakartaSans_500Medium_Italic,
   PlusJakartaSans_600SemiBold,
   PlusJakartaSans_700Bold,
   PlusJakartaSans_800ExtraBold,
@@ -13,6 +15,7 @@ export const fontAssets = {
 /** Each weight is its own family: Android does not select a loaded font by `fontWeight`. */
 export const fonts = {
   medium: 'PlusJakartaSans_500Medium',
+  italic: 'PlusJakartaSans_500Medium_Italic',
   semiBold: 'PlusJakartaSans_600SemiBold',
   bold: 'PlusJakartaSans_700Bold',
   extraBold: 'PlusJakartaSans_800ExtraBold',

@@ -15,6 +15,7 @@ import { usePreferencesStore } from '@/stores/preferencesStore';
 import { createStyles } from '@/theme/createStyles';
 import { radius, spacing } from '@/theme/tokens';
 import { getProductName } from '@/utils/getProductName';
+import { useIsNarrow } from '@/utils/useIsNarrow';
 
 import { PriceChangeBadge } from './PriceChangeBadge';
 import type { SavedItem } from './savedItemSchema';
@@ -66,6 +67,7 @@ export function SavedItemRow({ item, isEditing, onRemove }: SavedItemRowProps) {
   const styles = useStyles();
   const openProduct = useOpenProduct();
   const description = useItemDescription(item);
+  const isNarrow = useIsNarrow();
   const { product } = item;
   const name = getProductName(product);
   const removeButton = (
@@ -103,9 +105,14 @@ export function SavedItemRow({ item, isEditing, onRemove }: SavedItemRowProps) {
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
+          {isNarrow && !isEditing && (
+            <View style={styles.priceLine}>
+              <CurrentPrice item={item} />
+            </View>
+          )}
         </View>
-        {!isEditing && (
-          <View style={styles.price}>
+        {!isNarrow && !isEditing && (
+          <View style={styles.priceColumn}>
             <CurrentPrice item={item} />
           </View>
         )}
@@ -141,7 +148,13 @@ const useStyles = createStyles(({ colors }) => ({
   },
   texts: { flex: 1, gap: spacing.xxs },
   skeletonTexts: { gap: spacing.sm },
-  price: { maxWidth: '40%', alignItems: 'flex-end', gap: spacing.xxs },
+  priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  priceColumn: { alignItems: 'flex-end', gap: spacing.xxs },
   editAction: { marginRight: spacing.sm },
   swipeAction: {
     width: REMOVE_ACTION_WIDTH,

@@ -1,18 +1,15 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
+import { PagedList } from '@/components/PagedList';
 import { ProductTile, ProductTileSkeleton } from '@/components/ProductTile';
-import { QueryState } from '@/components/QueryState';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SkeletonGroup } from '@/components/Skeleton';
 import { StaleDataBanner } from '@/components/StaleDataBanner';
-import { useBottomPadding } from '@/components/useBottomPadding';
-import { useRefreshControl } from '@/components/useRefreshControl';
 import { RecentProductsRow } from '@/features/recent/RecentProductsRow';
 import { useOpenProduct } from '@/navigation/useOpenProduct';
 import type { Schemas } from '@/services/api/types';
@@ -23,6 +20,7 @@ import { addRecentSearch } from './recentSearchesStore';
 import { type SearchFilters, useProductSearch } from './useProductSearch';
 
 const CELL_PADDING = 6;
+const SKELETON_TILE_COUNT = 6;
 /** The narrowest screen, divided by the text scale, on which two tiles fit their prices. */
 const MIN_TWO_COLUMN_WIDTH = 260;
 /** Text such as `cw2288 111` or `384990-01`, unlike `jordan 4` or `new balance 2002r`. */
@@ -35,10 +33,10 @@ interface SearchResultsProps {
   onChangeFilters: (filters: SearchFilters) => void;
 }
 
-function SkeletonGrid({ tileCount, columnCount }: { tileCount: number; columnCount: number }) {
+function SkeletonGrid({ columnCount }: { columnCount: number }) {
   return (
     <SkeletonGroup style={styles.skeletonGrid}>
-      {Array.from({ length: tileCount }, (_, index) => (
+      {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
         <View key={index} style={{ width: `${100 / columnCount}%`, padding: CELL_PADDING }}>
           <ProductTileSkeleton />
         </View>
@@ -84,8 +82,6 @@ export const SearchResults = memo(function SearchResults({
   const { t } = useTranslation('search');
   const search = useProductSearch(query, filters);
   const openProduct = useOpenProduct();
-  const paddingBottom = useBottomPadding();
-  const refreshControl = useRefreshControl(search.refetch);
   const { width, fontScale } = useWindowDimensions();
   const columnCount = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
   const listRef = useRef<FlashListRef<Schemas['PricedProduct']>>(null);
@@ -95,25 +91,48 @@ export const SearchResults = memo(function SearchResults({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filters]);
 
-  const loadNextPage = () => {
-    if (search.hasNextPage && !search.isFetching && !search.error) void search.fetchNextPage();
-  };
+  const products = search.data ?? [];
+  const skeleton = <SkeletonGrid columnCount={columnCount} />;
 
   return (
-    <FlashList
+    <PagedList
       ref={listRef}
-      data={search.data}
+      query={search}
+      items={products}
       numColumns={columnCount}
       keyExtractor={(product) => product.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      contentContainerStyle={{ paddingHorizontal: spacing.gutter - CELL_PADDING, paddingBottom }}
-      renderItem={({ item: product }) => (
-        <View style={[styles.cell, search.isPlaceholderData && styles.outdatedCell]}>
+      skeleton={skeleton}
+      isCompact={query === ''}
+      empty={
+        search.isPlaceholderData ? (
+          <View style={styles.gutters}>{skeleton}</View>
+        ) : (
+          <NoResults query={query} filters={filters} onChangeFilters={onChangeFilters} />
+        )
+      }
+      header={
+        <View style={[styles.gutters, styles.header]}>
+          {!search.isFetchNextPageError && <StaleDataBanner query={search} style={styles.banner} />}
+          {query === '' && (
+            <>
+              <RecentSearches onSelect={onChangeText} />
+              <RecentProductsRow />
+              {(search.isPending || products.length > 0) && (
+                <SectionHeader title={t('popular')} style={styles.popularHeader} />
+              )}
+            </>
+          )}
+        </View>
+      }
+      renderItem={({ item: product, index }) => (
+        <View
+          style={[
+            styles.cell,
+            index % columnCount === 0 && styles.firstCell,
+            index % columnCount === columnCount - 1 && styles.lastCell,
+            search.isPlaceholderData && styles.outdatedCell,
+          ]}
+        >
           <ProductTile
             product={product}
             caption={STYLE_CODE_PATTERN.test(query) ? product.styleCode : null}
@@ -125,45 +144,19 @@ export const SearchResults = memo(function SearchResults({
           />
         </View>
       )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {!search.isFetchNextPageError && <StaleDataBanner query={search} style={styles.banner} />}
-          {query === '' && (
-            <>
-              <RecentSearches onSelect={onChangeText} />
-              <RecentProductsRow />
-              {(search.data?.length ?? !search.error) ? (
-                <SectionHeader title={t('popular')} style={styles.popularHeader} />
-              ) : null}
-            </>
-          )}
-        </View>
-      }
-      ListEmptyComponent={
-        <QueryState
-          query={search.isPlaceholderData ? { ...search, data: undefined } : search}
-          skeleton={<SkeletonGrid tileCount={6} columnCount={columnCount} />}
-        >
-          {() => <NoResults query={query} filters={filters} onChangeFilters={onChangeFilters} />}
-        </QueryState>
-      }
-      ListFooterComponent={
-        search.isFetchingNextPage ? (
-          <SkeletonGrid tileCount={columnCount} columnCount={columnCount} />
-        ) : search.isFetchNextPageError ? (
-          <ErrorState isCompact error={search.error} onRetry={search.fetchNextPage} />
-        ) : null
-      }
     />
   );
 });
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingHorizontal: CELL_PADDING },
+  gutters: { paddingHorizontal: spacing.gutter },
+  header: { gap: spacing.xs },
   banner: { marginVertical: CELL_PADDING },
   popularHeader: { paddingTop: spacing.md, paddingBottom: CELL_PADDING },
-  cell: { flex: 1, padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
+  firstCell: { paddingLeft: spacing.gutter },
+  lastCell: { paddingRight: spacing.gutter },
   outdatedCell: { opacity: 0.6 },
   tile: { flexGrow: 1 },
-  skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
+  skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
 });

@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
+import { cursorPaging, listPageItems } from '@/services/api/paging';
 import type { Schemas } from '@/services/api/types';
 import { useApi } from '@/services/api/useApi';
 import { usePriceParameters } from '@/stores/preferencesStore';
@@ -24,15 +25,12 @@ export function useProductSearch(query: string, filters: SearchFilters = {}) {
     queryKey: ['productSearch', parameters],
     queryFn: ({ pageParam, signal }) =>
       api.get('/products', { query: { ...parameters, cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...cursorPaging,
     placeholderData: keepPreviousData,
-    select: listDistinctProducts,
+    select: listProducts,
   });
 }
 
-/** An ingest between two page requests can move a product onto both pages. */
-function listDistinctProducts({ pages }: { pages: { items: Schemas['PricedProduct'][] }[] }) {
-  const products = pages.flatMap((page) => page.items);
-  return [...new Map(products.map((product) => [product.id, product])).values()];
+function listProducts(data: { pages: { items: Schemas['PricedProduct'][] }[] }) {
+  return listPageItems(data, (product) => product.id);
 }

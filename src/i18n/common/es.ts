@@ -13,7 +13,7 @@ export const es: Translation<typeof en> = {
   undo: 'Deshacer',
   soldOut: 'Agotado',
   noOffers: 'Sin ofertas',
-  notInYourSize: 'No hay en tu talla',
+  notInYourSize: 'Sin tu talla',
   shopCount_one: '{{count}} tienda',
   shopCount_other: '{{count}} tiendas',
   category: { all: 'Todo', sneakers: 'Zapatillas', clothing: 'Ropa' },

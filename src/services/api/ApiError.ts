@@ -21,6 +21,8 @@ export class ApiError extends Error {
 
 export function convertAxiosError({ response, code }: AxiosError): ApiError {
   if (!response) return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline');
+  // A success status with an unreadable body comes from a captive portal or a cut connection.
+  if (response.status < 400) return new ApiError('offline');
   const body = typeof response.data === 'object' ? { ...response.data } : {};
   return new ApiError(response.status >= 500 ? 'server' : 'rejected', response.status, body);
 }
