@@ -9,6 +9,15 @@ const API_URL = process.env.EXPO_PUBLIC_API_URL;
 /** The sign-in mail links to the API's host, which serves both platforms' association files. */
 const universalLinkHosts = API_URL?.startsWith('https://') ? [new URL(API_URL).host] : [];
 
+/** Added by Expo's template and by libraries, for functions that the app does not call. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
 const firebasePlugins: ExpoConfig['plugins'] = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
@@ -46,13 +55,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: '#16171A',
     },
-    // Added by Expo's template and libraries, and never used.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.RECORD_AUDIO',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     googleServicesFile: isFirebaseConfigured ? firebaseFiles.android : undefined,
   },
   plugins: [

@@ -28,19 +28,18 @@ describeVariants(() => {
   });
 
   test('without products', async ({ app, capture, page, t }) => {
-    const resumeRequests = await app.stallRequests(/^\/saved-items$/);
-    await app.open('saved');
-    await page.getByRole('heading', { name: t('saved:products') }).waitFor();
-    await capture('loading');
-
-    await resumeRequests();
     const stopFailing = await app.failRequests(/^\/saved-items$/);
-    await app.restart('saved');
+    await app.open('saved');
     await page.getByRole('heading', { name: t('failure.server.title') }).waitFor();
     await capture('error');
 
     await stopFailing();
+    const resumeRequests = await app.stallRequests(/^\/saved-items$/);
     await page.getByRole('button', { name: t('retry') }).click();
+    await capture('loading');
+
+    await resumeRequests();
+    await app.restart('saved');
     await page.getByText(t('saved:empty.title')).waitFor();
     await capture('empty');
   });

@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
@@ -11,6 +12,7 @@ import { type DeepLink, parseDeepLink } from './deepLinks';
  */
 export function DeepLinkEffects({ rootRouteName }: { rootRouteName: string | undefined }) {
   const navigation = useNavigation();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const { apiUrl, links, localNotifications } = useServices();
   const [latestLink, setLatestLink] = useState<DeepLink | null>(null);
   const openedLinkRef = useRef<DeepLink | null>(null);
@@ -32,8 +34,9 @@ export function DeepLinkEffects({ rootRouteName }: { rootRouteName: string | und
     // A returning user signs in from onboarding, so that link cannot wait for its end.
     if (rootRouteName !== 'Tabs' && latestLink.screenName !== 'EmailLink') return;
     openedLinkRef.current = latestLink;
+    dismissSheets();
     navigation.dispatch(latestLink.action);
-  }, [latestLink, navigation, rootRouteName]);
+  }, [dismissSheets, latestLink, navigation, rootRouteName]);
 
   return null;
 }

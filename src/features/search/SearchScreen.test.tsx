@@ -150,3 +150,14 @@ test('retries after a timeout', async () => {
 
   expect(await screen.findByText('Recovered')).toBeOnTheScreen();
 });
+
+test('loads by itself on the first connection after an offline launch', async () => {
+  apiStub.setOffline(true);
+  const { services } = await openSearch();
+  await screen.findByText("You're offline");
+  apiStub.setOffline(false);
+
+  await act(async () => services.network.setOnline(true));
+
+  expect(await screen.findByText('Popular pair')).toBeOnTheScreen();
+});

@@ -26,7 +26,12 @@ export function subscribeToRefetchTriggers(network: Network): Unsubscribe {
   const appStateSubscription = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );
-  const unsubscribeFromNetwork = network.subscribe((isOnline) => onlineManager.setOnline(isOnline));
+  const unsubscribeFromNetwork = network.subscribe((isOnline) => {
+    // The manager starts as online and ignores a repeated value, which would hide the first
+    // connection of an app that was launched offline.
+    onlineManager.setOnline(false);
+    onlineManager.setOnline(isOnline);
+  });
 
   return () => {
     appStateSubscription.remove();
