@@ -12,7 +12,7 @@ from lowtop.modules.catalog.models import Product
 from lowtop.modules.catalog.service import get_product
 from lowtop.modules.ingest.locking import lock_catalog
 from lowtop.modules.ingest.product_fields import refresh_products, update_shop_counts
-from lowtop.modules.ingest.size_keys import rekey_assumed_sizes
+from lowtop.modules.ingest.size_keys import rekey_sizes
 from lowtop.modules.saved_items import service as saved_item_service
 from lowtop.shared.errors import ApiError
 
@@ -68,4 +68,4 @@ def move_product_data(session: Session, source_id: UUID, target_id: UUID) -> Non
     for statement in _MOVE_STATEMENTS:
         session.execute(text(statement), {"source_id": source_id, "target_id": target_id})
     update_shop_counts(session, [source_id, target_id])
-    rekey_assumed_sizes(session, session.get_one(Product, target_id, populate_existing=True))
+    rekey_sizes(session, session.get_one(Product, target_id, populate_existing=True))

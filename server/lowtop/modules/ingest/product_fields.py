@@ -5,13 +5,13 @@ from collections.abc import Collection, Iterable, Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
 
 from lowtop.modules.catalog.models import Category, Product
 from lowtop.modules.ingest.models import FeedListing
 from lowtop.modules.ingest.parsing.style_codes import parse_style_codes
-from lowtop.modules.ingest.size_keys import rekey_assumed_sizes
+from lowtop.modules.ingest.size_keys import rekey_sizes
 from lowtop.modules.sizes.schemas import Gender
 from lowtop.modules.sizes.service import load_size_charts
 
@@ -60,9 +60,26 @@ def refresh_products(session: Session, product_ids: Collection[UUID]) -> None:
                 and "size_chart_id" not in product.corrected_fields
             ):
                 product.size_chart_id = chart_id
-                rekey_assumed_sizes(session, product)
+                rekey_sizes(session, product)
         session.flush()
         session.execute(_UPDATE_DEALS, {"product_ids": chunk_ids})
+
+
+def find_products_with_outdated_chart(session: Session) -> list[UUID]:
+    """Return the products for which an import has added or removed a size chart."""
+    charts = load_size_charts(session)
+    columns = (Product.brand, Product.model, Product.gender, Product.size_chart_id)
+    groups = session.execute(
+        select(*columns, func.array_agg(Product.id))
+        .where(Product.category == Category.SNEAKERS, Product.merged_into_id.is_(None))
+        .group_by(*columns)
+    )
+    return [
+        product_id
+        for brand, model, gender, chart_id, product_ids in groups
+        if charts.get_chart_id(brand, model, gender, is_clothing=False) != chart_id
+        for product_id in product_ids
+    ]
 
 
 def update_shop_counts(session: Session, product_ids: Sequence[UUID]) -> None:

@@ -1,10 +1,12 @@
 from itertools import permutations
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
-from lowtop.modules.catalog.models import Barcode, ProductStyleCode
+from lowtop.modules.catalog.models import Barcode, Product, ProductStyleCode
 from lowtop.modules.ingest.pipeline import matching
+from lowtop.modules.ingest.tasks import assign_imported_charts
+from lowtop.modules.offers.models import OfferSize
 from tests.modules.ingest.support import build_barcode, build_row, list_issues
 
 BARCODE = build_barcode(1)
@@ -222,6 +224,19 @@ def test_sizes_are_corrected_when_a_product_turns_out_to_be_womens(feeds, shop, 
     report = ingest_shops(build_row(size="39", gender="female", gtin=BARCODE))
 
     assert (feeds.get_prices(shop), report.issues) == ({"39": 10000, "41": 11000}, [])
+    assert feeds.ingest(shop, *rows).changed_count == 0
+
+
+def test_imported_chart_is_assigned_and_corrects_sizes(feeds, shop, context, session):
+    rows = [build_row(title="Shadow 5000", brand="Saucony", size="US 9", gender="male")]
+    feeds.ingest(shop, *rows)
+    session.execute(update(Product).values(size_chart_id="generic:men"))
+    session.execute(update(OfferSize).values(size_key="44"))
+    session.commit()
+
+    assign_imported_charts(context)
+
+    assert feeds.get_product().size_chart_id == "saucony:men"
     assert feeds.ingest(shop, *rows).changed_count == 0
 
 

@@ -7,10 +7,11 @@ from sqlalchemy import Row
 
 from lowtop.modules.ingest.errors import IssueCode
 from lowtop.modules.ingest.pipeline.context import RunContext
+from lowtop.modules.ingest.size_keys import select_chart_id
 from lowtop.modules.sizes.charts import SizeCharts
 from lowtop.modules.sizes.errors import AmbiguousSizeError, InvalidSizeError
 from lowtop.modules.sizes.parser import resolve_feed_size
-from lowtop.modules.sizes.schemas import Gender, SizeSystem
+from lowtop.modules.sizes.schemas import SizeSystem
 from lowtop.modules.sizes.service import load_size_charts
 
 # The row of a listing that has no product takes the product of its own barcode.
@@ -96,7 +97,7 @@ def _resolve_label(
 ) -> dict[str, object]:
     if not row.size_label:
         return {"error": "The row has no size. If the feed has one, map `size` in `columns`."}
-    chart_id = _select_chart_id(charts, row.chart_id, row.gender)
+    chart_id = select_chart_id(charts, row.chart_id, row.gender)
     try:
         key = resolve_feed_size(charts, chart_id, row.size_label, size_system)
     except AmbiguousSizeError as error:
@@ -104,13 +105,4 @@ def _resolve_label(
         return {"error": message, "candidates": error.candidates}
     except InvalidSizeError as error:
         return {"error": f"{error}."}
-    is_assumed = not row.gender and key != row.size_label
-    return {"key": key, "source_label": row.size_label if is_assumed else None}
-
-
-def _select_chart_id(charts: SizeCharts, product_chart_id: str, row_gender: str) -> str:
-    """A shop can list a unisex shoe in women's sizes, so the row's own adult gender comes first."""
-    chart = charts.find_shoe_chart(product_chart_id)
-    if chart is None or not row_gender or Gender.KIDS in (row_gender, chart.gender):
-        return product_chart_id
-    return charts.get_related_chart(chart, Gender(row_gender)).id
+    return {"key": key, "source_label": None if key == row.size_label else row.size_label}
