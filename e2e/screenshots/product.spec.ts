@@ -37,6 +37,7 @@ describeVariants(() => {
 
   test('kinds of product', async ({ app, backend, page, capture }) => {
     await app.open('', { preferences: { sizeSystem: 'US', size: '9' } });
+    await page.getByRole('tablist').waitFor();
     for (const name of [
       'adidas',
       'women',
@@ -77,6 +78,7 @@ describeVariants(() => {
 
   test('loading and failures', async ({ app, backend, page, t, capture }) => {
     await app.open();
+    await page.getByRole('tablist').waitFor();
     const stopStalling = await app.stallRequests(/^\/products\//);
     await app.openLink(`product/${await backend.findProductId(STYLE_CODES.typical)}`);
     await expect(page.getByTestId('product-screen').getByRole('progressbar')).toBeVisible();

@@ -5,6 +5,7 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
+import { useIsNarrow } from '@/utils/useIsNarrow';
 
 import type { Listing } from './listings';
 import type { Selection } from './selection';
@@ -13,6 +14,8 @@ import { useListingText } from './useListingText';
 export function BestPriceCard({ selection, listing }: { selection: Selection; listing: Listing }) {
   const { t } = useTranslation('product');
   const text = useListingText(listing);
+  const isNarrow = useIsNarrow();
+  const align = isNarrow ? 'left' : 'right';
   const { ranking, sizeLabel } = selection;
   // A price with no recent exchange rate cannot be compared, so it is never called the best.
   const heading =
@@ -37,11 +40,11 @@ export function BestPriceCard({ selection, listing }: { selection: Selection; li
       </View>
       <View style={styles.line}>
         <Text variant="price">{text.price}</Text>
-        <View style={styles.shop}>
-          <Text variant="bodyStrong" align="right">
+        <View style={isNarrow ? [styles.line, styles.shopLine] : styles.shop}>
+          <Text variant="bodyStrong" align={align}>
             {listing.shop.name}
           </Text>
-          <Text variant="caption" color="textSecondary" align="right">
+          <Text variant="caption" color="textSecondary" align={align}>
             {text.delivery}
           </Text>
         </View>
@@ -67,5 +70,6 @@ const styles = StyleSheet.create({
   },
   badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.xs },
   text: { flexShrink: 1 },
+  shopLine: { width: '100%' },
   shop: { flexGrow: 1, flexBasis: 80 },
 });

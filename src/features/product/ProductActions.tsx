@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
@@ -8,12 +8,11 @@ import { IconButton } from '@/components/IconButton';
 import { NotifySheet } from '@/features/alerts/NotifySheet';
 import { useFormat } from '@/i18n/useFormat';
 import { dimensions, radius, spacing } from '@/theme/tokens';
+import { useIsNarrow } from '@/utils/useIsNarrow';
 
 import type { Listing } from './listings';
 import type { Selection } from './selection';
-
-/** Below this width, in unscaled points, Notify me is an icon so that Buy keeps its price. */
-const MIN_WIDTH_FOR_LABELS = 360;
+import { useIsWide } from './useIsWide';
 
 interface ProductActionsProps {
   selection: Selection;
@@ -24,14 +23,15 @@ interface ProductActionsProps {
 export function ProductActions({ selection, onBuy }: ProductActionsProps) {
   const { t } = useTranslation('product');
   const { formatOfferPrice } = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const isWide = useIsWide();
   const [isNotifySheetOpen, setIsNotifySheetOpen] = useState(false);
   const { product, sizeKey, bestListing } = selection;
   const openNotifySheet = () => setIsNotifySheetOpen(true);
 
   return (
     <BottomBar style={styles.bar}>
-      {bestListing && width / fontScale < MIN_WIDTH_FOR_LABELS ? (
+      {bestListing && isNarrow ? (
         <IconButton
           icon="notifications-outline"
           variant="filled"
@@ -51,7 +51,7 @@ export function ProductActions({ selection, onBuy }: ProductActionsProps) {
       )}
       {bestListing && (
         <Button
-          trailingIcon="open-outline"
+          trailingIcon={isWide ? 'open-outline' : undefined}
           label={t('buyFor', { price: formatOfferPrice(bestListing) })}
           onPress={() => onBuy(bestListing)}
           style={styles.mainAction}

@@ -64,7 +64,9 @@ export function SizeNotice({ selection, choice, isScanned, onSizeChange }: SizeN
     <Banner
       tone="accent"
       icon="barcode-outline"
-      message={t(isOwnSize ? 'scanned.ownSize' : 'scanned.size', { size: sizeLabel })}
+      message={t(isOwnSize ? 'scanned.ownSize' : 'scanned.size', {
+        size: sizeLabel?.replaceAll(' ', '\u00a0'),
+      })}
       action={
         ownSize && {
           label: t('scanned.showOwnSize', { size: formatSize(ownSize, system, product.sizes) }),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FadeInView } from '@/components/FadeInView';
@@ -12,15 +12,15 @@ import { formatSize } from '@/features/sizes/formatSize';
 import { useFormat } from '@/i18n/useFormat';
 import { createStyles } from '@/theme/createStyles';
 import { dimensions, radius, spacing } from '@/theme/tokens';
+import { useIsNarrow } from '@/utils/useIsNarrow';
 
 import { formatSizeRanges } from './formatSizeRanges';
 import type { Listing } from './listings';
 import type { Selection } from './selection';
+import { useIsWide } from './useIsWide';
 import { useListingText } from './useListingText';
 
 const MONOGRAM_SIZE = 36;
-/** Below this width, in unscaled points, a row drops its monogram and puts the price above Buy. */
-const MIN_WIDTH_FOR_COLUMNS = 360;
 
 interface ShopRowProps {
   listing: Listing;
@@ -41,10 +41,10 @@ export function ShopRow({ listing, selection, onBuy }: ShopRowProps) {
   const { t } = useTranslation('product');
   const styles = useStyles();
   const text = useListingText(listing);
-  const { width, fontScale } = useWindowDimensions();
+  const isStacked = useIsNarrow();
+  const isWide = useIsWide();
   const [isExpanded, setIsExpanded] = useState(false);
   const isSoldOut = listing.status === 'sold_out';
-  const isStacked = width / fontScale < MIN_WIDTH_FOR_COLUMNS;
   const availableKeys = listing.sizes
     .filter(({ status }) => status !== 'sold_out')
     .map(({ key }) => key);
@@ -77,7 +77,7 @@ export function ShopRow({ listing, selection, onBuy }: ShopRowProps) {
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.details}
         >
-          {!isStacked && (
+          {isWide && (
             <View aria-hidden style={styles.monogram}>
               <Text variant="captionStrong">{getMonogram(listing.shop.name)}</Text>
             </View>

@@ -58,9 +58,9 @@ def _parse_row(cells: dict[str, str], is_bundled: bool) -> SizeChartRow:
     # `Converse other` names the brand's default chart, beside those of its product lines.
     brand = " ".join(cells["brand"].split()).removesuffix(" other")
     slug = build_slug(brand)
-    if not slug or slug == GENERIC_SLUG or len(brand) > MAX_BRAND_LENGTH:
+    if not slug or slug == GENERIC_SLUG or len(brand) > MAX_BRAND_LENGTH or not brand.isprintable():
         raise InvalidSizeError(
-            f"brand {brand!r} must have 1 to {MAX_BRAND_LENGTH} characters and not be 'generic'"
+            f"brand {brand!r} must be a name of up to {MAX_BRAND_LENGTH} characters, not 'generic'"
         )
     gender = _GENDER_BY_SLUG.get(build_slug(cells["gender"]))
     if gender is None:

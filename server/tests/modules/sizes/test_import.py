@@ -80,7 +80,8 @@ def test_clothing_rows_form_a_guide_that_no_shoe_uses(import_text):
         ("Veja,kids,27,10,9.5,", "suffix C or Y"),
         ("Veja,men,42,9,8,long", "not a length"),
         ("Veja,men,41,9,7,", "size 41 twice"),
-        ("generic,men,42,9,8,", "not be 'generic'"),
+        ("generic,men,42,9,8,", "not 'generic'"),
+        ("\x1b[32mVeja,men,42,9,8,", "must be a name"),
     ],
 )
 def test_invalid_row_is_reported_with_its_line(import_text, row, expected_message):

@@ -41,7 +41,7 @@ export const en = {
     },
     unlistedSize: {
       title: 'No shop lists {{size}}',
-      message: 'Try the nearest sizes, or get an alert when one does.',
+      message: 'Try the nearest sizes, or get a stock alert.',
     },
     product: { title: 'Sold out everywhere', message: 'Get an alert when it is back in stock.' },
     country: {
