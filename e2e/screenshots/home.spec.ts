@@ -2,7 +2,8 @@ import { describeVariants, expect, STYLE_CODES, test } from '../support';
 import { scrollBy } from '../support/content';
 
 describeVariants(() => {
-  test('deals', async ({ app, page, t, capture }) => {
+  test('deals', async ({ app, backend, page, t, capture }) => {
+    await backend.changeOffer({ styleCode: STYLE_CODES.singleShop, priceCents: 5995 });
     await app.open();
     await expect(page.getByTestId('featured-deal').first()).toBeVisible();
     await capture('deals');

@@ -35,13 +35,13 @@ describeVariants(() => {
 
   test('loading, error, offline and empty', async ({ app, backend, page, t, capture }) => {
     const screens = { journal: 'journal', article: ARTICLE_LINK, releases: 'releases' };
-    const retryButton = page.getByRole('button', { name: t('retry') });
+    const retryButton = page.getByRole('button', { name: t('retry') }).last();
     await app.open();
 
     for (const [name, link] of Object.entries(screens)) {
       const resume = await app.stallRequests(/^\/(articles|releases)/);
       await app.restart(link);
-      await expect(page.getByRole('progressbar')).toBeVisible();
+      await expect(page.getByRole('progressbar').last()).toBeVisible();
       await capture(`${name}-loading`);
       await resume();
 

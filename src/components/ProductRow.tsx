@@ -11,6 +11,9 @@ import { ProductImage } from './ProductImage';
 import { Skeleton, SkeletonGroup } from './Skeleton';
 import { Text } from './Text';
 
+const IMAGE_SIZE = { width: 92, height: 76 };
+const NARROW_IMAGE_SIZE = { width: 68, height: 68 };
+
 interface ProductRowProps {
   product: Schemas['ProductSummary'];
   /** Shown after the brand. */
@@ -26,12 +29,16 @@ export function ProductRow({ product, size, detail, prices }: ProductRowProps) {
   const isNarrow = useIsNarrow();
   return (
     <View style={styles.row}>
-      <ProductImage url={product.imageUrl} category={product.category} style={styles.image} />
+      <ProductImage
+        url={product.imageUrl}
+        category={product.category}
+        style={isNarrow ? NARROW_IMAGE_SIZE : IMAGE_SIZE}
+      />
       <View style={styles.texts}>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {size ? `${product.brand} · ${size}` : product.brand}
         </Text>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        <Text variant="bodyStrong" numberOfLines={3} style={styles.name}>
           {getProductName(product)}
         </Text>
         <Text variant="caption" color="textSecondary">
@@ -45,11 +52,12 @@ export function ProductRow({ product, size, detail, prices }: ProductRowProps) {
 }
 
 export function ProductRowsSkeleton({ count }: { count: number }) {
+  const imageSize = useIsNarrow() ? NARROW_IMAGE_SIZE : IMAGE_SIZE;
   return (
     <SkeletonGroup style={styles.skeletonRows}>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} padding={spacing.sm} style={styles.row}>
-          <Skeleton {...styles.image} radius={radius.image} />
+          <Skeleton {...imageSize} radius={radius.image} />
           <View style={[styles.texts, styles.skeletonTexts]}>
             <Skeleton width="35%" height={10} />
             <Skeleton width="90%" />
@@ -64,7 +72,6 @@ export function ProductRowsSkeleton({ count }: { count: number }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  image: { width: 92, height: 76 },
   texts: { flex: 1, gap: spacing.xxs },
   name: { lineHeight: 18 },
   priceColumn: { alignItems: 'flex-end', gap: spacing.xxs, marginRight: spacing.xs },

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { HorizontalScroll } from '@/components/HorizontalScroll';
 
 import type { DealFilters } from './useDeals';
 
@@ -16,7 +15,7 @@ interface DealFilterChipsProps {
 export function DealFilterChips({ filters, onChange }: DealFilterChipsProps) {
   const { t } = useTranslation(['deals', 'common']);
   return (
-    <HorizontalScroll contentContainerStyle={styles.chips}>
+    <View style={styles.chips}>
       <View role="radiogroup" aria-label={t('filters.category')} style={styles.categories}>
         {CATEGORIES.map((category) => (
           <Chip
@@ -35,11 +34,11 @@ export function DealFilterChips({ filters, onChange }: DealFilterChipsProps) {
         isSelected={filters.isMySizeOnly}
         onPress={() => onChange({ isMySizeOnly: !filters.isMySizeOnly })}
       />
-    </HorizontalScroll>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexGrow: 1, justifyContent: 'space-between', gap: 6 },
-  categories: { flexDirection: 'row', gap: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 6 },
+  categories: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
+import { Wordmark } from '@/components/Wordmark';
 import { useFormat } from '@/i18n/useFormat';
 import { createStyles } from '@/theme/createStyles';
 import { dimensions, radius, spacing } from '@/theme/tokens';
@@ -30,12 +31,7 @@ export function HomeHeader({ size, country, onPressSize, onPressCountry }: HomeH
 
   return (
     <View style={styles.header}>
-      <Text variant="title" role="heading" aria-label="Lowtop" allowFontScaling={false}>
-        lowtop
-        <Text variant="title" color="accent" allowFontScaling={false}>
-          .
-        </Text>
-      </Text>
+      <Wordmark />
       <View style={styles.pill}>
         <PillButton
           text={size ?? t('header.noSize')}

@@ -23,7 +23,7 @@ export const es: Translation<typeof en> = {
     scan: 'Escanear un código de barras',
   },
   featured: { biggest: 'Mayor bajada', rank: 'Bajada n.º {{rank}}' },
-  shortcuts: { Releases: 'Lanzamientos', Journal: 'Revista', SizeCharts: 'Tallas' },
+  shortcuts: { Releases: 'Calendario', Journal: 'Revista', SizeCharts: 'Tallas' },
   filters: { category: 'Categoría', mySize: 'Mi talla', mySizeOnly: 'Solo mi talla' },
   noMatch: {
     title: 'No hay bajadas con estos filtros',

@@ -14,7 +14,7 @@ export const es: Translation<typeof en> = {
   notOnSale: 'Aún no está a la venta',
   noPrice: 'Aún sin precio',
   shopsAndMore: '{{names}} y {{otherCount}} más',
-  noShops: 'Aún no está en tiendas que envíen a tu país',
+  noShops: 'Aún sin tiendas para tu país',
   empty: {
     title: 'No hay lanzamientos anunciados',
     message: 'Los nuevos pares aparecen aquí en cuanto tienen fecha.',

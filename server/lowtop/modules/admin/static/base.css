@@ -37,6 +37,10 @@
 [hidden] {
   display: none !important;
 }
+html {
+  /* Keeps a focused field clear of the editor's sticky buttons. */
+  scroll-padding: 40px 0 120px;
+}
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;

@@ -44,6 +44,15 @@
   align-items: center;
   gap: 8px;
 }
+.actions.sticky {
+  position: sticky;
+  bottom: 0;
+  margin: 0 -24px -24px;
+  padding: 16px 24px;
+  border-top: 1px solid var(--border);
+  border-radius: 0 0 20px 20px;
+  background: var(--card);
+}
 .actions.spread {
   justify-content: space-between;
 }

@@ -21,7 +21,7 @@
     <button name="action" value="preview" hidden></button>
     {{ fields.input_field("title", "Title", maxlength=120) }}
     {{ fields.textarea_field("summary", "Summary", 2, "One or two sentences for the journal's list.") }}
-    {{ fields.textarea_field("body", "Text", 16, "Markdown: ## heading, - list, **bold**, [link](https://…). [[DD1391-100]] adds that product with its live price. HTML stays text.") }}
+    {{ fields.textarea_field("body", "Text", 11, "Markdown: ## heading, - list, **bold**, [link](https://…). [[DD1391-100]] adds that product with its live price. HTML stays text.") }}
     <div class="field-row">
       <div>
         {{ fields.image_field("cover", "Cover") }}
@@ -29,7 +29,13 @@
       </div>
       {{ fields.image_field("image", "Image in the text", "Added at the end. Move its line, and describe it between the brackets.") }}
     </div>
-    <div class="actions">
+    {% if not is_live %}
+    <div class="schedule">
+      {{ fields.input_field("publish_at", "Publish later (Spain time)", type="datetime-local") }}
+      <button class="button" name="action" value="schedule">Schedule</button>
+    </div>
+    {% endif %}
+    <div class="actions sticky">
       {% if is_live %}
       <button class="button primary" name="action" value="save">Save changes</button>
       {% else %}
@@ -43,12 +49,6 @@
       <button class="button danger" form="delete-draft">Delete draft</button>
       {% endif %}
     </div>
-    {% if not is_live %}
-    <div class="schedule">
-      {{ fields.input_field("publish_at", "Or publish later (Spain time)", type="datetime-local") }}
-      <button class="button" name="action" value="schedule">Schedule</button>
-    </div>
-    {% endif %}
   </form>
   {% include "article_preview.html" %}
 </div>

@@ -6,7 +6,10 @@
 
 {% macro error_summary() %}
 {% if form.errors %}
-<p class="banner error" role="alert">{{ form.errors.get("revision", "Nothing was saved. Correct the marked fields.") }}</p>
+<p class="banner error" role="alert">
+  Nothing was saved.
+  {% for name, message in form.errors.items() %}<a href="#{{ name }}">{{ message }}</a> {% endfor %}
+</p>
 {% endif %}
 {% endmacro %}
 
