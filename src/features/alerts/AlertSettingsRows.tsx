@@ -41,11 +41,16 @@ function QuietHoursRow() {
 
 function ChannelRow() {
   const { t } = useTranslation('alerts');
-  const { system } = useServices();
+  const { pushGateway, system } = useServices();
   const preferredChannel = usePreferencesStore((preferences) => preferences.channel);
   const email = useSessionStore((session) => session.account?.email);
   const channels = useQuery(useChannelsQueryOptions()).data;
   const { permission, requestPermission } = useNotificationPermission();
+  const { data: hasToken } = useQuery({
+    queryKey: ['hasPushToken'],
+    queryFn: async () => (await pushGateway.register()) !== null,
+    enabled: permission === 'granted',
+  });
   const chooseEmail = useChooseEmail();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -53,7 +58,8 @@ function ChannelRow() {
   const hasNoGateway = channels?.isPushAvailable === false;
   const hasNoMail = channels?.isEmailAvailable === false;
   const isDenied = permission === 'denied';
-  const pushProblem = hasNoGateway ? t('offer.unavailable') : isDenied && t('offer.denied');
+  const isUnavailable = hasNoGateway || hasToken === false;
+  const pushProblem = isUnavailable ? t('offer.unavailable') : isDenied && t('offer.denied');
   const descriptions = {
     push: pushProblem || undefined,
     email: hasNoMail ? t('channel.emailUnavailable') : (email ?? t('channel.needsSignIn')),

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
@@ -31,6 +32,7 @@ export function EmailOfferSheet() {
   const { t } = useTranslation('alerts');
   const { offer, isOpen } = useOfferStore();
   const declineEmail = useDeclineEmail();
+  useEffect(() => closeSheet, []);
   if (!offer) return null;
 
   const { product } = offer.alert;

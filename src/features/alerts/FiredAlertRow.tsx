@@ -41,14 +41,29 @@ export function FiredAlertRow({ firedAlert }: { firedAlert: FiredAlert }) {
     >
       <ProductThumbnail product={product} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {getProductName(product)}
-        </Text>
-        {offerText !== '' && (
-          <Text variant="caption" color="textSecondary">
+        <View style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
+            {getProductName(product)}
+          </Text>
+          <Text variant="subtitle" color={oldPrice ? 'success' : 'text'}>
+            {formatPrice(priceCents)}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="caption" color="textSecondary" style={styles.fill}>
             {offerText}
           </Text>
-        )}
+          {oldPrice && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              aria-label={t('fired.oldPrice', { price: oldPrice })}
+              style={styles.oldPrice}
+            >
+              {oldPrice}
+            </Text>
+          )}
+        </View>
         <Text variant="caption" color="textSecondary">
           {`${t(`types.${type}`)} · ${formatTimestamp(firedAlert.firedAt)}`}
         </Text>
@@ -60,29 +75,15 @@ export function FiredAlertRow({ firedAlert }: { firedAlert: FiredAlert }) {
           />
         )}
       </View>
-      <View style={styles.prices}>
-        <Text variant="subtitle" color={oldPrice ? 'success' : 'text'}>
-          {formatPrice(priceCents)}
-        </Text>
-        {oldPrice && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            aria-label={t('fired.oldPrice', { price: oldPrice })}
-            style={styles.oldPrice}
-          >
-            {oldPrice}
-          </Text>
-        )}
-      </View>
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10, padding: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  fill: { flex: 1 },
   badge: { alignSelf: 'flex-start', marginTop: spacing.xxs },
-  prices: { maxWidth: '40%', alignItems: 'flex-end' },
   oldPrice: { textDecorationLine: 'line-through' },
 });

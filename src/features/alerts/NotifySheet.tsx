@@ -58,12 +58,7 @@ export function NotifySheet(props: NotifySheetProps) {
   const name = getProductName(product);
   const priceText =
     bestOffer && t('sheet.now', { price: formatOfferPrice(bestOffer), shop: bestOffer.shop.name });
-  const header = emailOffer
-    ? { title: t('offer.title'), subtitle: name }
-    : {
-        title: alert ? name : t('sheet.title'),
-        subtitle: priceText ?? (alert ? product.brand : name),
-      };
+  const formTitle = alert ? t('sheet.editTitle') : t('sheet.title');
 
   const handleClose = () => {
     onClose();
@@ -72,7 +67,8 @@ export function NotifySheet(props: NotifySheetProps) {
 
   return (
     <Sheet
-      {...header}
+      title={emailOffer ? t('offer.title') : formTitle}
+      subtitle={priceText && !alert && !emailOffer ? priceText : name}
       isOpen={isOpen}
       onClose={handleClose}
       leading={<ProductThumbnail product={product} />}

@@ -13,6 +13,7 @@ import { useOpenSheetCount } from '@/components/sheetState';
 import { Text } from '@/components/Text';
 import { useProduct } from '@/features/product/useProduct';
 import { createStyles } from '@/theme/createStyles';
+import { ThemeProvider } from '@/theme/ThemeProvider';
 import { radius, spacing } from '@/theme/tokens';
 import { getProductName } from '@/utils/getProductName';
 
@@ -92,7 +93,7 @@ function VisitCard({ visit: { productId, sizeKey, hasFailed } }: { visit: ShopVi
   );
 }
 
-/** Stays until it is used or closed, or until the user leaves the screen. */
+/** Stays until it is used or closed, or until the user opens a sheet or leaves the screen. */
 export function ShopReturnBanner() {
   const navigation = useNavigation();
   const visit = useShopVisitStore((state) => state.visit);
@@ -102,8 +103,15 @@ export function ShopReturnBanner() {
   useEffect(() => {
     if (isSheetOpen) clearShopVisit();
   }, [isSheetOpen]);
+  useEffect(() => clearShopVisit, []);
 
-  return visit && <VisitCard visit={visit} />;
+  if (!visit) return null;
+  // Dark in every theme, so that it stands out from the cards under it.
+  return (
+    <ThemeProvider name="dark">
+      <VisitCard visit={visit} />
+    </ThemeProvider>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
@@ -116,7 +124,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.input,
     boxShadow: `0 8px 32px ${colors.shadow}`,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

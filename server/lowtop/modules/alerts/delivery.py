@@ -28,7 +28,7 @@ from lowtop.modules.notifications.quiet_hours import is_quiet_time
 from lowtop.modules.notifications.retries import get_retry_delay
 from lowtop.modules.offers.ranking import NOW
 from lowtop.modules.sizes.service import load_size_charts
-from lowtop.modules.users.models import Channel, User
+from lowtop.modules.users.models import User
 from lowtop.shared.tasks import TaskContext
 
 logger = structlog.get_logger()
@@ -90,10 +90,9 @@ def deliver_notification(
     alert, notification, user, product = claimed_row
 
     offer = find_current_offer(session, notification, user.country, now)
-    is_reminder = alert.type == AlertType.RELEASE
     is_still_true = (
         is_reminder_due(product.release_date, user.time_zone, now)
-        if is_reminder
+        if alert.type == AlertType.RELEASE
         else offer is not None
     )
     if not is_still_true:
@@ -104,21 +103,17 @@ def deliver_notification(
     if offer is not None:
         copy_offer(notification, offer)
 
-    if is_reminder and alert.channel == Channel.PUSH:
-        # The phone shows this reminder itself, as a local notification.
-        notification.finish(NotificationStatus.IN_APP)
-    else:
-        shop_url = offer["url"] if offer else None
-        message = AlertMessage(notification, product, user, load_size_charts(session), shop_url)
-        dispatcher.dispatch_notification(
-            session,
-            notification,
-            user,
-            alert.channel,
-            build_push_message(message),
-            lambda recipient: build_mail(message, recipient, dispatcher.settings),
-            now,
-        )
+    shop_url = offer["url"] if offer else None
+    message = AlertMessage(notification, product, user, load_size_charts(session), shop_url)
+    dispatcher.dispatch_notification(
+        session,
+        notification,
+        user,
+        alert.channel,
+        build_push_message(message),
+        lambda recipient: build_mail(message, recipient, dispatcher.settings),
+        now,
+    )
     if notification.next_attempt_at is None:
         record_delivery(alert, offer, now)
 

@@ -5,7 +5,18 @@ Every transaction locks an alert before its notification.
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Insert, Update, case, literal, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Insert,
+    Update,
+    Uuid,
+    any_,
+    case,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -59,6 +70,6 @@ def dismiss_notifications(session: Session, alert_filter: ColumnElement[bool]) -
     ).all()
     session.execute(
         update(Notification)
-        .where(Notification.alert_id.in_(alert_ids), IS_UNDELIVERED)
+        .where(Notification.alert_id == any_(literal(alert_ids, ARRAY(Uuid))), IS_UNDELIVERED)
         .values(status=NotificationStatus.IN_APP, next_attempt_at=None)
     )

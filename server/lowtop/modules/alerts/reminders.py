@@ -4,14 +4,14 @@ from collections.abc import Iterator
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, literal, select, update
 from sqlalchemy.orm import Session
 
 from lowtop.modules.alerts.models import Alert, AlertState
-from lowtop.modules.alerts.outbox import build_firing_statement
+from lowtop.modules.alerts.outbox import build_firing_statement, dismiss_notifications
 from lowtop.modules.catalog.models import Product
-from lowtop.modules.notifications.models import AlertType
-from lowtop.modules.users.models import User
+from lowtop.modules.notifications.models import AlertType, Notification
+from lowtop.modules.users.models import Channel, User
 from lowtop.shared.tasks import TaskContext
 
 REMINDER_TIME = time(9)
@@ -48,30 +48,35 @@ def list_reminder_groups(
         )
 
 
-def fire_release_reminders(context: TaskContext) -> None:
-    """Fire the due reminders, and reactivate the fired ones whose release was postponed."""
+def fire_due_reminders(session: Session, now: datetime) -> None:
+    is_active = Alert.state == AlertState.ACTIVE
+    is_near = Product.release_date <= (now + MAX_UTC_OFFSET).date()
+    for is_due, group_filter in list_reminder_groups(session, now, is_active, is_near):
+        if not is_due:
+            continue
+        statement = build_firing_statement(
+            update(Alert).where(group_filter), size_key=Alert.size_key.expression
+        )
+        fired_ids = session.connection().scalars(
+            statement.returning(Notification.alert_id), {"now": now}
+        )
+        is_fired = Alert.id == any_(literal(fired_ids.all(), ARRAY(Uuid)))
+        # The phone shows a push reminder itself, as a local notification.
+        dismiss_notifications(session, is_fired & (Alert.channel == Channel.PUSH))
+
+
+def reactivate_postponed_reminders(session: Session, now: datetime) -> None:
+    has_fired = Alert.state == AlertState.TRIGGERED
+    is_near = Product.release_date >= (now - MAX_UTC_OFFSET).date()
+    for is_due, group_filter in list_reminder_groups(session, now, has_fired, is_near):
+        if not is_due:
+            session.connection().execute(
+                update(Alert).where(group_filter).values(state=AlertState.ACTIVE)
+            )
+
+
+def update_release_reminders(context: TaskContext) -> None:
     now = context.clock()
     with context.session_factory.begin() as session:
-        connection = session.connection()
-        for is_due, group_filter in list_reminder_groups(
-            session,
-            now,
-            Alert.state == AlertState.ACTIVE,
-            Product.release_date <= (now + MAX_UTC_OFFSET).date(),
-        ):
-            if is_due:
-                matching_alerts = update(Alert).where(group_filter)
-                statement = build_firing_statement(
-                    matching_alerts, size_key=Alert.size_key.expression
-                )
-                connection.execute(statement, {"now": now})
-        for is_due, group_filter in list_reminder_groups(
-            session,
-            now,
-            Alert.state == AlertState.TRIGGERED,
-            Product.release_date >= (now - MAX_UTC_OFFSET).date(),
-        ):
-            if not is_due:
-                connection.execute(
-                    update(Alert).where(group_filter).values(state=AlertState.ACTIVE)
-                )
+        fire_due_reminders(session, now)
+        reactivate_postponed_reminders(session, now)

@@ -1,6 +1,6 @@
 from lowtop.modules.alerts.baselines import ALL_BASELINES_UPDATE
 from lowtop.modules.alerts.delivery import deliver_notifications
-from lowtop.modules.alerts.reminders import fire_release_reminders
+from lowtop.modules.alerts.reminders import update_release_reminders
 from lowtop.modules.notifications.tasks import TASKS as NOTIFICATION_TASKS
 from lowtop.shared.tasks import Task, TaskContext
 
@@ -14,6 +14,6 @@ def set_first_baselines(context: TaskContext) -> None:
 TASKS = [
     *NOTIFICATION_TASKS,
     Task(set_first_baselines, interval_seconds=60),
-    Task(fire_release_reminders, interval_seconds=30),
+    Task(update_release_reminders, interval_seconds=30),
     Task(deliver_notifications, interval_seconds=2, max_instances=4),
 ]

@@ -30,7 +30,7 @@ class Texts:
 TEXTS = {
     Language.ENGLISH: Texts(
         headings={
-            AlertType.PRICE_DROP: "The price just dropped",
+            AlertType.PRICE_DROP: "The price has dropped",
             AlertType.RESTOCK: "It’s back in stock",
             AlertType.RELEASE: "Release day is here",
         },
@@ -57,7 +57,7 @@ TEXTS = {
     ),
     Language.SPANISH: Texts(
         headings={
-            AlertType.PRICE_DROP: "Acaba de bajar de precio",
+            AlertType.PRICE_DROP: "Ha bajado de precio",
             AlertType.RESTOCK: "Vuelve a estar disponible",
             AlertType.RELEASE: "Llegó el día del lanzamiento",
         },

@@ -10,6 +10,7 @@ export const en = {
   price: { below: 'below {{price}}', orLess: '{{price}} or less' },
   sheet: {
     title: 'Notify me',
+    editTitle: 'Edit alert',
     now: 'Now {{price}} at {{shop}}',
     changeSize: 'Change size, {{size}}',
     type: 'Alert type',
@@ -20,7 +21,7 @@ export const en = {
     },
     inStock: {
       title: 'In stock right now',
-      message: "We'll tell you when a shop that sold out gets it back.",
+      message: "We'll tell you whenever a shop that had sold out restocks it.",
     },
     release: {
       title: 'Out on {{date}}',

@@ -14,6 +14,7 @@ export const es: Translation<typeof en> = {
   price: { below: 'menos de {{price}}', orLess: '{{price}} o menos' },
   sheet: {
     title: 'Avísame',
+    editTitle: 'Editar alerta',
     now: 'Ahora {{price}} en {{shop}}',
     changeSize: 'Cambiar talla, {{size}}',
     type: 'Tipo de alerta',
@@ -44,7 +45,7 @@ export const es: Translation<typeof en> = {
     signedIn: 'Recibe tus alertas en {{email}}.',
     accept: 'Recibir por correo',
     decline: 'Solo en la app',
-    openSettings: 'Activarlas en Ajustes',
+    openSettings: 'Activar en Ajustes',
     footnote: 'En cualquier caso, la verás en Guardados cuando salte.',
   },
   confirmation: {
@@ -104,7 +105,7 @@ export const es: Translation<typeof en> = {
   channel: {
     title: 'Canal de alertas',
     subtitle: 'Para todas tus alertas',
-    push: 'Notificación',
+    push: 'Push',
     email: 'Correo',
     onThisPhone: 'Un aviso en este móvil',
     needsSignIn: 'Confirma antes tu dirección',
