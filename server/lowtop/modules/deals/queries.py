@@ -8,6 +8,7 @@ from typing import Any
 
 from sqlalchemy import (
     BigInteger,
+    BindParameter,
     Boolean,
     ColumnElement,
     Date,
@@ -39,9 +40,24 @@ from lowtop.modules.shops.rates import build_converted_cents, build_rate_express
 
 PAGE_SIZE = 20
 
-CATEGORIES = bindparam("categories", type_=ARRAY(Text))
-IS_SIZE_FILTERED = bindparam("is_size_filtered", type_=Boolean)
-DEAL_DATE = bindparam("deal_date", type_=Date)
+
+def _select_parameter(parameter: BindParameter[Any]) -> ColumnElement[Any]:
+    """Hide a value from the planner, so that one cached plan serves every request.
+
+    Planning for given values takes longer than running, and misjudges a day that is newer than the
+    table's statistics.
+    """
+    return cast(select(parameter).scalar_subquery(), parameter.type)
+
+
+CATEGORIES = _select_parameter(bindparam("categories", type_=ARRAY(Text)))
+IS_SIZE_FILTERED = _select_parameter(bindparam("is_size_filtered", type_=Boolean))
+REQUESTED_SIZE_KEYS = _select_parameter(SIZE_KEYS_BY_CHART)
+DEAL_DATE = _select_parameter(bindparam("deal_date", type_=Date))
+CURSOR = tuple_(
+    _select_parameter(bindparam("cursor_drop_ppm", type_=Integer)),
+    _select_parameter(bindparam("cursor_offer_id", type_=BigInteger)),
+)
 
 
 def _select_shop_ids() -> ColumnElement[Any]:
@@ -62,7 +78,7 @@ def _build_shop_filter() -> ColumnElement[bool]:
 
 def _build_size_match(deal: type[Deal]) -> ColumnElement[bool]:
     """Whether the deal is in the requested size; NULL when no size is requested for its chart."""
-    return SIZE_KEYS_BY_CHART.op("->")(deal.size_chart_id).bool_op("?")(deal.size_key)
+    return REQUESTED_SIZE_KEYS.op("->")(deal.size_chart_id).bool_op("?")(deal.size_key)
 
 
 def _build_size_filter(deal: type[Deal]) -> ColumnElement[bool]:
@@ -77,6 +93,12 @@ def _build_availability_filter(deal: type[Deal]) -> ColumnElement[bool]:
     return is_available.correlate_except(OfferSize).scalar_subquery()
 
 
+def _build_visibility_filter(deal: type[Deal]) -> ColumnElement[bool]:
+    """For the deals of one offer. `+ 0` keeps their look-up on the primary key."""
+    is_of_the_day = deal.deal_date + literal_column("0") == DEAL_DATE
+    return and_(is_of_the_day, _build_size_filter(deal), _build_availability_filter(deal))
+
+
 def _select_page_keys() -> Select[int, int]:
     """The offers of one page, each with its largest fall among the sizes that can be bought."""
     sibling = aliased(Deal)
@@ -84,23 +106,17 @@ def _select_page_keys() -> Select[int, int]:
         select(sibling.drop_ppm == Deal.drop_ppm)
         .where(
             sibling.offer_id == Deal.offer_id,
-            # `+ 0` keeps the planner on the primary key when the day is newer than its statistics.
-            sibling.deal_date + literal_column("0") == DEAL_DATE,
-            _build_size_filter(sibling),
-            _build_availability_filter(sibling),
+            _build_visibility_filter(sibling),
         )
         .order_by(sibling.drop_ppm.desc())
         .limit(ONE)
         .correlate(Deal)
     )
-    cursor = tuple_(
-        bindparam("cursor_drop_ppm", type_=Integer), bindparam("cursor_offer_id", type_=BigInteger)
-    )
     return (
         select(Deal.drop_ppm, Deal.offer_id)
         .where(
             Deal.deal_date == DEAL_DATE,
-            tuple_(Deal.drop_ppm, Deal.offer_id) < cursor,
+            tuple_(Deal.drop_ppm, Deal.offer_id) < CURSOR,
             cast(Deal.category, Text) == any_(CATEGORIES),
             _build_shop_filter(),
             _build_size_filter(Deal),
@@ -124,9 +140,7 @@ def _select_page() -> Query:
         .where(
             deal.offer_id == page.c.offer_id,
             deal.drop_ppm == page.c.drop_ppm,
-            deal.deal_date + literal_column("0") == DEAL_DATE,
-            _build_size_filter(deal),
-            _build_availability_filter(deal),
+            _build_visibility_filter(deal),
         )
         .group_by(deal.old_price_cents, deal.new_price_cents)
         .order_by(func.bool_or(_build_size_match(deal)).desc(), deal.new_price_cents)
