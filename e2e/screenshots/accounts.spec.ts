@@ -48,7 +48,7 @@ describeVariants(() => {
 
     await pressButton(t('auth:signOut.action'));
     await capture('sign-out');
-    await pressButton(t('close'));
+    await page.getByRole('button', { name: t('close'), exact: true }).click();
     await pressButton(t('auth:privacy.delete'));
     await app.setOffline(true);
     await pressButton(t('auth:privacy.deleteConfirm'));
@@ -76,6 +76,38 @@ describeVariants(() => {
     await app.restart('sign-in?reason=alert');
     await expect(page.getByText(t('failure.offline.title')).last()).toBeVisible();
     await capture('methods-offline');
+  });
+
+  test('session states', async ({ app, backend, page, t, capture }) => {
+    const pressButton = (name: string) => page.getByRole('button', { name }).last().click();
+    await app.open('sign-in');
+    await page.getByRole('textbox').fill(EMAIL);
+    await pressButton(t('auth:signIn.sendLink'));
+    await expect(page.getByText(t('auth:code.title'))).toBeVisible();
+    const expiredMail = await readSignInMail(backend, EMAIL);
+    await backend.setClock('2026-10-14T13:00:00+02:00');
+    await app.openLink(expiredMail.appLink);
+    await expect(page.getByText(t('auth:link.link_expired'))).toBeVisible();
+    await capture('link-expired');
+
+    await pressButton(t('auth:code.resend'));
+    await expect(page.getByText(t('auth:code.title'))).toBeVisible();
+    const { appLink } = await readSignInMail(backend, EMAIL);
+    await app.openLink(appLink);
+    await expect(page.getByText(t('auth:progress.signedIn', { email: EMAIL }))).toBeVisible();
+    await app.restart(appLink);
+    await expect(page.getByText(t('auth:progress.switchHint'))).toBeVisible();
+    await capture('already-signed-in');
+
+    await backend.setClock('2027-10-14T13:00:00+02:00');
+    await app.restart('account');
+    await expect(page.getByText(t('auth:card.revokedMessage'))).toBeVisible();
+    await capture('card-signed-out');
+
+    await page.route('**/auth/methods', (route) => route.fulfill({ json: { methods: [] } }));
+    await app.restart('sign-in');
+    await expect(page.getByText(t('auth:signIn.unavailableTitle'))).toBeVisible();
+    await capture('methods-none');
   });
 
   test('mail and landing page', async ({ app, backend, page, locale, capture }) => {

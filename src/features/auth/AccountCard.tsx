@@ -12,6 +12,7 @@ import type { Tone } from '@/components/tones';
 import { type Account, useSessionStore } from '@/stores/sessionStore';
 import { spacing } from '@/theme/tokens';
 
+import { formatEmail } from './formatEmail';
 import { SignOutSheet } from './SignOutSheet';
 import { useAccountMerge } from './useAccountMerge';
 
@@ -44,7 +45,7 @@ function SignedInCard({ account }: { account: Account }) {
     <>
       <StatusCard
         icon="person"
-        title={account.email ?? t('card.account')}
+        title={account.email ? formatEmail(account.email) : t('card.account')}
         message={t('card.synced')}
       >
         <Button

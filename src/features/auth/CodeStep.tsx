@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toastStore';
 import { ApiError } from '@/services/api/ApiError';
 import { spacing } from '@/theme/tokens';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { formatEmail } from './formatEmail';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { useSignInStore } from './signInStore';
 import { StepHeading } from './StepHeading';
 import { useErrorMessage } from './useErrorMessage';
 import { useRedeemGrant } from './useRedeemGrant';
 import { useRequestEmailLink } from './useRequestEmailLink';
+
+const isRefusal = (error: unknown) => error instanceof ApiError && error.kind === 'rejected';
 
 export function CodeStep({ email }: { email: string }) {
   const { t } = useTranslation(['auth', 'common']);
@@ -23,9 +27,11 @@ export function CodeStep({ email }: { email: string }) {
   const redemption = useRedeemGrant();
   const linkRequest = useRequestEmailLink();
   const { error } = redemption;
-  const isCodeRefused = error instanceof ApiError && error.kind === 'rejected';
+  const isCodeRefused = isRefusal(error);
 
-  const submitCode = handleSubmit(({ code }) => redemption.mutate({ email, code }));
+  const submitCode = handleSubmit(({ code }) =>
+    redemption.mutate({ email, code }, { onError: (failure) => isRefusal(failure) && reset() }),
+  );
   const resendMail = () =>
     linkRequest.mutate(email, {
       onSuccess: () => {
@@ -37,8 +43,8 @@ export function CodeStep({ email }: { email: string }) {
 
   return (
     <>
-      <StepHeading icon="mail-unread" title={t('code.title')}>
-        {t('code.message')} <Text variant="subtitle">{email}</Text>
+      <StepHeading picture={<IconTile icon="mail-unread" size={56} />} title={t('code.title')}>
+        {t('code.message')} <Text variant="subtitle">{formatEmail(email)}</Text>
       </StepHeading>
       <View style={styles.field}>
         <Controller

@@ -6,6 +6,7 @@ import { ErrorState } from '@/components/ErrorState';
 import type { StackScreenProps } from '@/navigation/routes';
 import { ApiError, hasErrorCode } from '@/services/api/ApiError';
 
+import { formatEmail } from './formatEmail';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { SignInFrame } from './SignInFrame';
 import { SignInProgress } from './SignInProgress';
@@ -25,7 +26,9 @@ function RefusedLink({ error, onOpenSignIn }: { error: Error; onOpenSignIn: () =
       icon="unlink-outline"
       tone="warning"
       title={t(`link.${code ?? 'link_invalid'}`)}
-      message={email ? t('link.resendMessage', { email }) : t('link.requestMessage')}
+      message={
+        email ? t('link.resendMessage', { email: formatEmail(email) }) : t('link.requestMessage')
+      }
       action={{
         label: t(email ? 'code.resend' : 'link.request'),
         isLoading: linkRequest.isPending,

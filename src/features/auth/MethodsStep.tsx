@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
@@ -13,7 +13,11 @@ import { dimensions, radius, spacing } from '@/theme/tokens';
 import { EmailForm } from './EmailForm';
 import { ProviderButtons } from './ProviderButtons';
 import { StepHeading } from './StepHeading';
+import { SyncPicture } from './SyncPicture';
 import { useSignInMethods } from './useSignInMethods';
+
+// On a shorter phone the picture would push the provider buttons off the screen.
+const MIN_HEIGHT_FOR_PICTURE = 780;
 
 function MethodsSkeleton() {
   const styles = useStyles();
@@ -52,6 +56,7 @@ function MethodList({ methods }: Schemas['SignInMethods']) {
 export function MethodsStep({ isForAlert }: { isForAlert: boolean }) {
   const { t } = useTranslation(['auth', 'common']);
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const methodsQuery = useSignInMethods();
 
   if (methodsQuery.data?.methods.length === 0) {
@@ -67,7 +72,9 @@ export function MethodsStep({ isForAlert }: { isForAlert: boolean }) {
   return (
     <>
       <StepHeading
-        icon={isForAlert ? 'notifications' : 'bookmark'}
+        picture={
+          height >= MIN_HEIGHT_FOR_PICTURE && <SyncPicture icon={isForAlert ? 'mail' : 'sync'} />
+        }
         title={t(isForAlert ? 'signIn.alertTitle' : 'signIn.title')}
       >
         {t(isForAlert ? 'signIn.alertMessage' : 'signIn.message')}

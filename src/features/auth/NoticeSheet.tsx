@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/Button';
@@ -5,6 +6,7 @@ import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Sheet, type SheetProps } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { hideToast } from '@/components/toastStore';
 import { spacing } from '@/theme/tokens';
 
 import { RequestErrorBanner } from './RequestErrorBanner';
@@ -18,6 +20,11 @@ interface NoticeSheetProps extends SheetProps {
 
 /** A sheet that lists consequences above one action. */
 export function NoticeSheet({ points, action, error = null, ...sheetProps }: NoticeSheetProps) {
+  // A toast would cover the points.
+  useEffect(() => {
+    if (sheetProps.isOpen) hideToast();
+  }, [sheetProps.isOpen]);
+
   return (
     <Sheet {...sheetProps}>
       {points.map(

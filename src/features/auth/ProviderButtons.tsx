@@ -24,7 +24,9 @@ export function ProviderButtons({ providers }: { providers: Provider[] }) {
 
   return (
     <View style={styles.buttons}>
-      {signIn.isError && <Banner tone="error" icon="alert-circle" message={t('errors.provider')} />}
+      {signIn.isError && (
+        <Banner tone="warning" icon="alert-circle" message={t('errors.provider')} />
+      )}
       {providers.map((provider) => (
         <Button
           key={provider}

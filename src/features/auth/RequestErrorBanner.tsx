@@ -4,5 +4,5 @@ import { useErrorMessage } from './useErrorMessage';
 
 export function RequestErrorBanner({ error }: { error: Error | null }) {
   const getErrorMessage = useErrorMessage();
-  return error && <Banner tone="error" icon="alert-circle" message={getErrorMessage(error)} />;
+  return error && <Banner tone="warning" icon="alert-circle" message={getErrorMessage(error)} />;
 }

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { useSessionStore } from '@/stores/sessionStore';
 
+import { formatEmail } from './formatEmail';
 import { SignInProgress } from './SignInProgress';
 import { useSignedInMessage } from './useSignedInMessage';
 
@@ -24,7 +25,7 @@ export function SignInFrame({ children }: PropsWithChildren) {
       return (
         <EmptyState
           icon="person"
-          title={getSignedInMessage(account)}
+          title={formatEmail(getSignedInMessage(account))}
           message={t('progress.switchHint')}
           action={{ label: t('common:done'), onPress: navigation.goBack }}
         />

@@ -122,6 +122,19 @@ describe('code', () => {
     expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
   });
 
+  test('keeps the code for Retry when the server is unreachable', async () => {
+    await renderSignInRoutes('SignIn');
+    await requestMail();
+    apiStub.setOffline(true);
+    await enterCode();
+    await screen.findByText(/You're offline/);
+    apiStub.setOffline(false);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText(SIGNED_IN)).toBeOnTheScreen();
+  });
+
   test('resends the mail to the same address', async () => {
     await renderSignInRoutes('SignIn');
     await requestMail();

@@ -1,21 +1,19 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
 
 interface StepHeadingProps {
-  icon: IconName;
+  picture: ReactNode;
   title: string;
 }
 
 /** The top of a sign-in step. `children` is its explanation, as text. */
-export function StepHeading({ icon, title, children }: PropsWithChildren<StepHeadingProps>) {
+export function StepHeading({ picture, title, children }: PropsWithChildren<StepHeadingProps>) {
   return (
     <View style={styles.heading}>
-      <IconTile icon={icon} size={56} />
+      {picture}
       <Text variant="title" role="heading" style={styles.title}>
         {title}
       </Text>

@@ -37,8 +37,9 @@ async function requestMerge(api: ApiClient, deviceId: string, account: Account) 
 async function mergeAccount(api: ApiClient, secureStorage: SecureStorage, account: Account) {
   const { deviceId } = useSessionStore.getState();
   try {
-    useSignInStore.setState(await requestMerge(api, deviceId, account));
+    const droppedCounts = await requestMerge(api, deviceId, account);
     await saveSession(secureStorage, { deviceId, account });
+    useSignInStore.setState(droppedCounts);
   } catch (error) {
     if (!hasErrorCode(error, 'session_ended')) throw error;
     await saveSession(secureStorage, { deviceId, account: null, wasRevoked: true });

@@ -4,6 +4,7 @@ from functools import lru_cache
 from http import HTTPStatus
 from ipaddress import IPv6Address, IPv6Network
 from math import ceil
+from time import monotonic
 
 from fastapi import FastAPI
 from pyrate_limiter import Duration, Rate, RateItem, StateBucket
@@ -11,8 +12,8 @@ from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-from lowtop.shared.dependencies import AppContext
 from lowtop.shared.errors import ApiError, ErrorBody, build_error_response
+from lowtop.shared.settings import Settings
 
 READ_METHODS = frozenset({"GET", "HEAD", "OPTIONS"})
 UPLOAD_PATH_PREFIX = "/admin/"
@@ -62,12 +63,11 @@ class ClientRateLimiter:
 
 
 class RequestLimitMiddleware:
-    def __init__(self, app: ASGIApp, context: AppContext) -> None:
+    def __init__(self, app: ASGIApp, settings: Settings) -> None:
         self.app = app
-        self.clock = context.clock
-        self.settings = context.settings
-        self.read_limiter = ClientRateLimiter(self.settings.read_requests_per_minute)
-        self.write_limiter = ClientRateLimiter(self.settings.write_requests_per_minute)
+        self.settings = settings
+        self.read_limiter = ClientRateLimiter(settings.read_requests_per_minute)
+        self.write_limiter = ClientRateLimiter(settings.write_requests_per_minute)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -84,7 +84,8 @@ class RequestLimitMiddleware:
         """Return the application that serves the request, or raise `ApiError`."""
         is_read = scope["method"] in READ_METHODS
         limiter = self.read_limiter if is_read else self.write_limiter
-        limiter.count_request(get_client_key(scope), int(self.clock().timestamp() * 1000))
+        # A wall clock that is set back would block every client until it caught up.
+        limiter.count_request(get_client_key(scope), int(monotonic() * 1000))
         if is_read:
             # No read route consumes a body.
             return self.app
@@ -103,4 +104,4 @@ class RequestLimitMiddleware:
 
 
 def add_request_limits(app: FastAPI) -> None:
-    app.add_middleware(RequestLimitMiddleware, context=app.state.context)
+    app.add_middleware(RequestLimitMiddleware, settings=app.state.context.settings)

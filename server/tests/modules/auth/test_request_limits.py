@@ -2,6 +2,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from lowtop.main import create_app
+from lowtop.modules.auth.request_limits import ClientRateLimiter, RateLimitedError
 from tests.modules.auth.support import EMAIL, get_error
 
 
@@ -53,12 +54,6 @@ class TestReadLimit:
 
         assert get_error(client.get("/health")) == (429, "rate_limited")
 
-    def test_refills_with_time(self, client, clock):
-        client.get("/health")
-        clock.advance(minutes=1)
-
-        assert client.get("/health").status_code == 200
-
     def test_does_not_limit_writes(self, client):
         client.get("/health")
 
@@ -79,6 +74,15 @@ class TestReadLimit:
         response = create_client(app, second_address).get("/auth/methods")
 
         assert response.status_code == expected_status
+
+
+def test_bucket_refills_at_its_rate():
+    limiter = ClientRateLimiter(requests_per_minute=2)
+    for timestamp_ms in (0, 0, 30_000):
+        limiter.count_request("192.0.2.1", timestamp_ms)
+
+    with pytest.raises(RateLimitedError):
+        limiter.count_request("192.0.2.1", 30_000)
 
 
 @pytest.mark.parametrize("setting_overrides", [{"write_requests_per_minute": 1}])

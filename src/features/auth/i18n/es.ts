@@ -6,8 +6,8 @@ export const es: Translation<typeof en> = {
   signIn: {
     title: 'Tu lista, en todos tus móviles',
     message: 'Inicia sesión y tus guardados, alertas y talla irán contigo. Sin contraseña.',
-    alertTitle: 'Recibe esta alerta por correo',
-    alertMessage: 'Confirma tu dirección y crearemos la alerta al momento. Sin contraseña.',
+    alertTitle: 'Recibe tus alertas por correo',
+    alertMessage: 'Confirma tu dirección y te las enviaremos allí. Sin contraseña.',
     email: 'Correo electrónico',
     emailPlaceholder: 'tu@ejemplo.com',
     sendLink: 'Envíame un enlace',
