@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { CountryList } from '@/components/CountryList';
@@ -20,6 +20,9 @@ import { useOnboardingStore } from './onboardingStore';
 import { useBrandNames } from './useBrandNames';
 import { useOnboarding } from './useOnboarding';
 
+/** Below it, the options of a step fit without scrolling only in their smaller layout. */
+const TALL_SCREEN_HEIGHT = 720;
+
 export function OnboardingScreen() {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
@@ -28,6 +31,7 @@ export function OnboardingScreen() {
     useOnboarding();
   // Requested as soon as there is a category, so that the list is final when its step opens.
   const brandNames = useBrandNames(category);
+  const isTall = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
   const title = t(`${step}.title`);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
@@ -35,14 +39,14 @@ export function OnboardingScreen() {
   const fields = {
     category: (
       <CategoryOptions
-        layout="poster"
+        layout={isTall ? 'poster' : 'row'}
         value={category}
         onChange={(value) => updatePreferences({ category: value })}
       />
     ),
     interest: (
       <InterestOptions
-        layout="row"
+        layout={isTall ? 'row' : 'compactRow'}
         value={interest}
         onChange={(value) => updatePreferences({ interest: value })}
       />

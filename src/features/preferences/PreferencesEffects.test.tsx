@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { apiStub, buildErrorResponse } from '@test/apiStub';
+import { buildAccount } from '@test/authFixtures';
 import { resumeApp } from '@test/phone';
 import type { LaunchOptions } from '@test/prepareLaunch';
 import { FOR_YOU_CHOICES, stubPreferences } from '@test/recommendationFixtures';
@@ -10,13 +11,7 @@ import { renderWithProviders } from '@test/renderWithProviders';
 
 import { PreferencesEffects } from './PreferencesEffects';
 
-const ACCOUNT = {
-  id: 'account-1',
-  email: 'ana@example.com',
-  accessToken: 'token',
-  refreshToken: 'refresh-token',
-  nextDeviceId: '00000000-0000-4000-8000-000000000002',
-};
+const ACCOUNT = buildAccount();
 
 const renderEffects = (options?: LaunchOptions) =>
   renderWithProviders(<PreferencesEffects />, options);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
@@ -16,6 +16,8 @@ import type { FeedCard } from './stackStore';
 
 export const CARD_PADDING = 10;
 export const MIN_IMAGE_HEIGHT = 120;
+/** The window width, at the default text size, from which the shop fits beside the price. */
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 /** The face of a card: picture, reason, name, price and shop. */
 export function OfferCard({ card }: { card: FeedCard }) {
@@ -63,6 +65,7 @@ function PriceLine({ card: { product, priceDrop } }: { card: FeedCard }) {
   const { t } = useTranslation(['recommendations', 'common']);
   const { formatMoney, formatOfferPrice } = useFormat();
   const sizeSystem = usePreferencesStore((preferences) => preferences.sizeSystem);
+  const { width, fontScale } = useWindowDimensions();
   const offer = product.bestOffer;
   if (!offer) return <Text color="textSecondary">{t('common:soldOut')}</Text>;
 
@@ -83,7 +86,7 @@ function PriceLine({ card: { product, priceDrop } }: { card: FeedCard }) {
           </Text>
         )}
       </View>
-      <View style={styles.shop}>
+      <View style={width / fontScale < MIN_SINGLE_ROW_WIDTH ? styles.shopRow : styles.shop}>
         <Text variant="bodyStrong" align="right" numberOfLines={1}>
           {offer.shop.name}
           {offer.currency !== offer.shopCurrency &&
@@ -117,5 +120,13 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   oldPrice: { textDecorationLine: 'line-through' },
+  shopRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   shop: { flexGrow: 1, flexShrink: 1 },
 });

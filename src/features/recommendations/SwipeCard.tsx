@@ -48,8 +48,12 @@ export function SwipeCard({ card, isTop, onSwipe }: SwipeCardProps) {
     .enabled(isTop)
     .withTestId(`swipe-${card.id}`)
     .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
-    .onUpdate((event) => translationX.set(event.translationX))
+    .onUpdate((event) => {
+      'worklet';
+      translationX.set(event.translationX);
+    })
     .onEnd((event, isSuccessful) => {
+      'worklet';
       const projectedX = event.translationX + event.velocityX * PROJECTION_SECONDS;
       const isReversed = projectedX * event.translationX < 0;
       if (!isSuccessful || isReversed || Math.abs(projectedX) < SWIPE_DISTANCE) {
@@ -64,9 +68,18 @@ export function SwipeCard({ card, isTop, onSwipe }: SwipeCardProps) {
   const tap = Gesture.Tap()
     .enabled(isTop)
     .maxDistance(PAN_ACTIVATION_DISTANCE)
-    .onBegin(() => isPressed.set(true))
-    .onStart(() => scheduleOnRN(openCardProduct))
-    .onFinalize(() => isPressed.set(false));
+    .onBegin(() => {
+      'worklet';
+      isPressed.set(true);
+    })
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(openCardProduct);
+    })
+    .onFinalize(() => {
+      'worklet';
+      isPressed.set(false);
+    });
 
   const isBeneath = !isTop && restingX === 0;
   const scaleStyle = useAnimatedStyle(() => {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { SettingsRow } from '@/components/SettingsRow';
 import { Toggle } from '@/components/Toggle';
@@ -25,13 +26,15 @@ export function DailyOffersRow({ hasTestAction = false }: { hasTestAction?: bool
         trailing={<Toggle label={t('setting.title')} value={isOn} onChange={setOn} />}
       />
       {isBlocked && (
-        <Banner
-          tone="warning"
-          icon="notifications-off-outline"
-          message={t('setting.blocked')}
-          action={{ label: t('common:openSettings'), onPress: system.openSettings }}
-          style={styles.banner}
-        />
+        <View style={styles.blocked}>
+          <Banner tone="warning" icon="notifications-off-outline" message={t('setting.blocked')} />
+          <Button
+            label={t('common:openSettings')}
+            variant="secondary"
+            size="small"
+            onPress={system.openSettings}
+          />
+        </View>
       )}
       {isOn && hasTestAction && (
         <>
@@ -49,5 +52,5 @@ export function DailyOffersRow({ hasTestAction = false }: { hasTestAction?: bool
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+  blocked: { gap: spacing.sm, marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

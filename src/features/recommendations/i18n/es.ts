@@ -3,8 +3,8 @@ import type { Translation } from '@/i18n/Translation';
 import type { en } from './en';
 
 export const es: Translation<typeof en> = {
-  subtitle: 'Lo nuevo de hoy en {{size}}',
-  subtitleAnySize: 'Lo nuevo de hoy, en cualquier talla',
+  subtitle: 'Nuevo hoy en {{size}}',
+  subtitleAnySize: 'Nuevo hoy, sin talla fija',
   position: '{{position}} de {{total}}',
   progress: 'Ofertas respondidas',
   like: 'Me gusta',
