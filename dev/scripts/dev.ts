@@ -80,6 +80,7 @@ async function runDevelopmentStack(): Promise<void> {
         command: `exec expo start dev --dev-client --port ${PORTS.EXPO_PORT} ${options.lan ? '--lan' : '--localhost'}`,
         env: {
           ...EXPO_ENVIRONMENT,
+          REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
           EXPO_PUBLIC_API_URL: apiUrl,
           EXPO_PUBLIC_STAND_IN_URL: standIn.url,
         },

@@ -85,7 +85,7 @@ export class PreviewApp {
     if (!response.ok()) {
       throw new Error(`The app does not bundle: ${(await response.text()).slice(0, 1500)}`);
     }
-    await this.page.locator('#root > *').first().waitFor({ state: 'attached' });
+    await this.page.locator('#root [role]').first().waitFor({ state: 'attached' });
   }
 
   /** Opens `link` in the running app, as a tap on a link does. */

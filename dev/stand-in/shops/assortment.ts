@@ -4,8 +4,13 @@ import type { Product } from '../catalog/types';
 import { hashToUnit } from '../random';
 import { SHOPS, type Shop } from './shops';
 
-function selectShops({ styleCode }: Product): Shop[] {
-  const shuffledShops = SHOPS.map((shop) => ({ shop, rank: hashToUnit(styleCode, shop.slug) }))
+function selectShops({ styleCode, daysUntilRelease }: Product): Shop[] {
+  // Shopify's format cannot express a pre-order.
+  const candidates = SHOPS.filter(
+    (shop) => daysUntilRelease === undefined || shop.feedKind !== 'shopify',
+  );
+  const shuffledShops = candidates
+    .map((shop) => ({ shop, rank: hashToUnit(styleCode, shop.slug) }))
     .sort((first, second) => first.rank - second.rank)
     .map(({ shop }) => shop);
   const fixedCount = FIXED_SHOP_COUNTS[styleCode];

@@ -14,18 +14,19 @@ const IMAGE_SIZE = { width: 72, height: 56 };
 const SKELETON_ROW_COUNT = 5;
 
 interface PickerRowProps {
+  /** A recent product has no `bestOffer`, since its current price is unknown. */
   product: Pick<
     Schemas['ProductSummary'],
     'brand' | 'model' | 'colourway' | 'category' | 'imageUrl'
-  >;
-  /** Undefined for a recent product, whose current price is unknown. */
-  bestOffer?: Schemas['BestOffer'] | null;
+  > &
+    Partial<Pick<Schemas['PricedProduct'], 'bestOffer' | 'isSizeApplied'>>;
   onPress: () => void;
 }
 
-export function PickerRow({ product, bestOffer, onPress }: PickerRowProps) {
+export function PickerRow({ product, onPress }: PickerRowProps) {
   const { t } = useTranslation();
   const { formatOfferPrice } = useFormat();
+  const { bestOffer, isSizeApplied } = product;
   return (
     <PressableScale pressedScale={0.98} onPress={onPress} style={styles.row}>
       <ProductImage url={product.imageUrl} category={product.category} style={IMAGE_SIZE} />
@@ -40,7 +41,7 @@ export function PickerRow({ product, bestOffer, onPress }: PickerRowProps) {
       {bestOffer && <Text variant="bodyStrong">{formatOfferPrice(bestOffer)}</Text>}
       {bestOffer === null && (
         <Text variant="caption" color="textSecondary">
-          {t('noOffers')}
+          {t(isSizeApplied ? 'notInYourSize' : 'noOffers')}
         </Text>
       )}
     </PressableScale>

@@ -81,7 +81,7 @@ const PickerResults = memo(function PickerResults({
         if (search.hasNextPage && !search.isFetching && !search.error) void search.fetchNextPage();
       }}
       renderItem={({ item }: { item: Schemas['PricedProduct'] }) => (
-        <PickerRow product={item} bestOffer={item.bestOffer} onPress={() => onSelect(item.id)} />
+        <PickerRow product={item} onPress={() => onSelect(item.id)} />
       )}
       ListHeaderComponent={
         <View>

@@ -29,7 +29,9 @@ export function useMetricText() {
       case 'bestPrice':
         return describePrice(anySize);
       case 'sizePrice':
-        return inSize ? describePrice(inSize) : { value: t('value.noSize'), isMissing: true };
+        return inSize
+          ? describePrice(inSize)
+          : { value: t('common:notInYourSize'), isMissing: true };
       case 'shopCount':
         return { value: String(values.shopCount) };
       case 'low':

@@ -26,7 +26,6 @@ export const en = {
   },
   value: {
     better: 'better value',
-    noSize: 'Not in your size',
     noHistory: 'No history',
     atLow: 'At its low now',
   },

@@ -30,7 +30,6 @@ export const es: Translation<typeof en> = {
   },
   value: {
     better: 'mejor opción',
-    noSize: 'No hay tu talla',
     noHistory: 'Sin historial',
     atLow: 'Ahora en su mínimo',
   },
