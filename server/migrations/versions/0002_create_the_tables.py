@@ -376,6 +376,7 @@ def upgrade() -> None:
             name=op.f("uq_alerts_user_id_product_id_size_key_type"),
             postgresql_nulls_not_distinct=True,
         ),
+        postgresql_with={"fillfactor": 85},
     )
     op.create_index(
         "ix_alerts_lacks_baseline",
