@@ -48,8 +48,8 @@ function VisitCard({ visit: { productId, sizeKey, hasFailed } }: { visit: ShopVi
 
   const size = product?.sizes.find(({ key }) => key === sizeKey);
   const description = [
-    product && getProductName(product),
     size && getSizeName(size, product?.sizes),
+    product && getProductName(product),
   ]
     .filter(Boolean)
     .join(' · ');

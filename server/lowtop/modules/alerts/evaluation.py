@@ -79,7 +79,7 @@ def build_price_firing() -> Insert:
     group = select_alert_groups(AlertType.PRICE_DROP, or_(has_fallen, BECAME_AVAILABLE))
     best = select_best_offer(group.c.product_id, group.c.size_keys, group.c.country).lateral()
     offer = (
-        select(group.c.alert_ids, group.c.country, best)
+        select(func.unnest(group.c.alert_ids).label("alert_id"), group.c.country, best)
         .join_from(group, best, true())
         .where(
             best.c.offer_id == group.c.offer_id, best.c.size_key == any_(group.c.changed_size_keys)
@@ -88,7 +88,7 @@ def build_price_firing() -> Insert:
         .prefix_with("MATERIALIZED")
     )
     matching_alerts = update(Alert).where(
-        Alert.id == any_(offer.c.alert_ids),
+        Alert.id == offer.c.alert_id,
         IS_ENABLED,
         build_price_condition(offer, offer.c.country, NOW),
     )
@@ -131,13 +131,13 @@ def build_restock_firing() -> Insert:
         group.c.product_id, group.c.size_keys, group.c.country, is_restock
     ).lateral()
     offer = (
-        select(group.c.alert_ids, restocked)
+        select(func.unnest(group.c.alert_ids).label("alert_id"), restocked)
         .join_from(group, restocked, true())
         .cte("restocked_offer")
         .prefix_with("MATERIALIZED")
     )
     matching_alerts = update(Alert).where(
-        Alert.id == any_(offer.c.alert_ids),
+        Alert.id == offer.c.alert_id,
         IS_ENABLED,
         or_(Alert.last_delivered_at.is_(None), Alert.last_delivered_at <= NOW - RESTOCK_COOLDOWN),
     )

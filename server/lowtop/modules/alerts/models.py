@@ -35,6 +35,8 @@ class Alert(Base):
         ),
         Index(None, "product_id", "size_key"),
         Index("ix_alerts_lacks_baseline", "product_id", postgresql_where=LACKS_BASELINE),
+        # Free space in each page lets firing update a row without writing to the indexes.
+        {"postgresql_with": {"fillfactor": 85}},
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())

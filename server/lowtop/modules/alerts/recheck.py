@@ -21,18 +21,25 @@ BEST_OFFER = select_best_offer(Alert.product_id, ALERT_SIZE_KEYS).lateral()
 RESTOCKED_OFFER = select_restocked_offer(
     Alert.product_id, ALERT_SIZE_KEYS, COUNTRY, OfferSizeChange.changed_at >= FIRST_FIRED_AT
 ).lateral()
+IS_CLAIMED_ALERT = Alert.id == bindparam("alert_id")
 NO_OLD_PRICE = null().label("old_price_cents")
 
 OFFER_QUERIES = {
     AlertType.PRICE_DROP: (
         select(BEST_OFFER, build_display_baseline(BEST_OFFER.c.currency).label("old_price_cents"))
         .join_from(Alert, BEST_OFFER, true())
-        .where(build_price_condition(BEST_OFFER, COUNTRY, FIRST_FIRED_AT))
+        .where(IS_CLAIMED_ALERT, build_price_condition(BEST_OFFER, COUNTRY, FIRST_FIRED_AT))
     ),
     AlertType.RESTOCK: (
-        select(RESTOCKED_OFFER, NO_OLD_PRICE).join_from(Alert, RESTOCKED_OFFER, true())
+        select(RESTOCKED_OFFER, NO_OLD_PRICE)
+        .join_from(Alert, RESTOCKED_OFFER, true())
+        .where(IS_CLAIMED_ALERT)
     ),
-    AlertType.RELEASE: select(BEST_OFFER, NO_OLD_PRICE).join_from(Alert, BEST_OFFER, true()),
+    AlertType.RELEASE: (
+        select(BEST_OFFER, NO_OLD_PRICE)
+        .join_from(Alert, BEST_OFFER, true())
+        .where(IS_CLAIMED_ALERT)
+    ),
 }
 
 
@@ -40,6 +47,11 @@ def find_current_offer(
     session: Session, notification: Notification, country: str, now: datetime
 ) -> RowMapping | None:
     """Return the offer to announce, or None when no offer meets the alert any more."""
-    query = OFFER_QUERIES[notification.type].where(Alert.id == notification.alert_id)
-    parameters = {"country": country, "now": now, "first_fired_at": notification.created_at}
+    query = OFFER_QUERIES[notification.type]
+    parameters = {
+        "alert_id": notification.alert_id,
+        "country": country,
+        "now": now,
+        "first_fired_at": notification.created_at,
+    }
     return session.connection().execute(query, parameters).mappings().first()
