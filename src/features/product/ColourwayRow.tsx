@@ -29,11 +29,12 @@ export function ColourwayRow({ selection, onChange }: ColourwayRowProps) {
   const pricedColourways = usePricedColourways(product, sizeKey);
   if (product.colourways.length < 2) return null;
 
+  const unavailableText = t(product.offers.length > 0 ? 'common:soldOut' : 'common:noOffers');
   const getPriceText = (id: string) => {
-    if (id === product.id) return bestListing ? formatOfferPrice(bestListing) : t('common:soldOut');
+    if (id === product.id) return bestListing ? formatOfferPrice(bestListing) : unavailableText;
     const priced = pricedColourways?.find((colourway) => colourway.id === id);
     if (!priced) return null;
-    if (priced.priceCents === null) return t('common:soldOut');
+    if (priced.priceCents === null) return unavailableText;
     return formatMoney(priced.priceCents, product.currency, { isApproximate: priced.isConverted });
   };
 

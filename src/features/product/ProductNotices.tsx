@@ -36,6 +36,8 @@ export function StaleProductBanner({ query }: { query: ProductQuery }) {
   );
 }
 
+const preventWrapping = (text: string) => text.replaceAll(' ', '\u00a0');
+
 interface SizeNoticeProps {
   selection: Selection;
   choice: SizeChoice;
@@ -65,11 +67,13 @@ export function SizeNotice({ selection, choice, isScanned, onSizeChange }: SizeN
       tone="accent"
       icon="barcode-outline"
       message={t(isOwnSize ? 'scanned.ownSize' : 'scanned.size', {
-        size: sizeLabel?.replaceAll(' ', '\u00a0'),
+        size: preventWrapping(sizeLabel ?? ''),
       })}
       action={
         ownSize && {
-          label: t('scanned.showOwnSize', { size: formatSize(ownSize, system, product.sizes) }),
+          label: t('scanned.showOwnSize', {
+            size: preventWrapping(formatSize(ownSize, system, product.sizes)),
+          }),
           onPress: () => onSizeChange(undefined),
         }
       }

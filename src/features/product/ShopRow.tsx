@@ -83,38 +83,43 @@ export function ShopRow({ listing, selection, onBuy }: ShopRowProps) {
             </View>
           )}
           <View style={styles.texts}>
-            <Text variant="bodyStrong" color={titleColor}>
-              {listing.shop.name}
-            </Text>
-            {isStacked && stock}
-            <Text variant="caption" color="textSecondary">
-              {text.delivery}
-            </Text>
-            {!isSoldOut && (
-              <View style={styles.sizes}>
+            <View style={styles.columns}>
+              <View style={styles.texts}>
+                <Text variant="bodyStrong" color={titleColor}>
+                  {listing.shop.name}
+                </Text>
+                {isStacked && stock}
+                <Text variant="caption" color="textSecondary">
+                  {text.delivery}
+                </Text>
+              </View>
+              {!isStacked && (
+                <View style={styles.prices}>
+                  {price}
+                  {stock}
+                </View>
+              )}
+            </View>
+            <View style={styles.columns}>
+              {!isSoldOut && (
                 <Text
                   variant="caption"
                   color="textSecondary"
-                  numberOfLines={1}
+                  numberOfLines={3}
                   style={styles.ranges}
                 >
                   {formatSizeRanges(selection.product.sizes, availableKeys, selection.system)}
+                  {'\u00a0'}
+                  <Icon
+                    name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                    size={11}
+                    color="textSecondary"
+                  />
                 </Text>
-                <Icon
-                  name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                  size={12}
-                  color="textSecondary"
-                />
-              </View>
-            )}
-          </View>
-          {!isStacked && (
-            <View style={styles.prices}>
-              {price}
-              {shopPrice}
-              {stock}
+              )}
+              {!isStacked && shopPrice}
             </View>
-          )}
+          </View>
         </PressableScale>
         <View style={styles.prices}>
           {isStacked && price}
@@ -189,10 +194,15 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.input,
   },
   texts: { flex: 1, gap: 1 },
-  prices: { alignItems: 'flex-end', gap: spacing.xxs },
-  sizes: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  ranges: { flexShrink: 1 },
-  buyButton: { paddingHorizontal: spacing.md },
+  prices: { alignItems: 'flex-end' },
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  ranges: { flex: 1 },
+  buyButton: { minWidth: 52, paddingHorizontal: spacing.md },
   expansion: { gap: spacing.sm },
   stocks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   stock: {

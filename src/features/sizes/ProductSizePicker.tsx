@@ -19,9 +19,10 @@ export function ProductSizePicker({ product, system, ...props }: ProductSizePick
   const { t } = useTranslation(['sizes', 'common']);
   const { formatOfferPrice } = useFormat();
 
+  const unavailableText = t(product.offers.length > 0 ? 'common:soldOut' : 'common:noOffers');
   const addPrice = (option: SizeOption): SizeOption => {
     const listing = findBestListing(product, option.key);
-    const detail = listing ? formatOfferPrice(listing) : t('common:soldOut');
+    const detail = listing ? formatOfferPrice(listing) : unavailableText;
     const isPreferred = option.key !== null && product.preferredSizeKeys?.includes(option.key);
     const accessibilityLabel = [option.accessibilityLabel, detail, isPreferred && t('yourSize')]
       .filter(Boolean)

@@ -3,9 +3,9 @@ import type { Translation } from '@/i18n/Translation';
 import type { en } from './en';
 
 export const es: Translation<typeof en> = {
-  buy: 'Comprar',
+  buy: 'Ver',
   buyFor: 'Comprar · {{price}}',
-  buyAt: 'Comprar en {{shop}} por {{price}}',
+  buyAt: 'Ver y comprar en {{shop}} por {{price}}',
   notify: 'Avísame',
   compare: 'Comparar',
   colourways: 'Colores',
@@ -61,7 +61,7 @@ export const es: Translation<typeof en> = {
     title: 'Tiendas',
     country: 'Envío a {{country}}. Cambiar de país',
     changeCountry: 'Cambiar de país',
-    order: 'De menor a mayor · mejor precio comprobado {{time}}',
+    order: 'Por precio · el mejor, comprobado {{time}}',
     checked: 'Comprobado {{time}}',
     none: 'Ninguna tienda con envío a {{country}} tiene la {{size}} en stock.',
     showAll: 'Ver las {{total}} tiendas',
