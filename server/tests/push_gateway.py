@@ -1,6 +1,7 @@
 """A loopback push gateway that records what it accepts."""
 
 import json
+from contextlib import suppress
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
 
@@ -11,9 +12,11 @@ class GatewayHandler(BaseHTTPRequestHandler):
         if status < 300:
             self.server.messages.append(message)
         self.server.before_reply(message)
-        self.send_response(status)
-        self.end_headers()
-        self.wfile.write(json.dumps({"invalidTokens": self.server.invalid_tokens}).encode())
+        # A killed worker is gone before the reply.
+        with suppress(ConnectionError):
+            self.send_response(status)
+            self.end_headers()
+            self.wfile.write(json.dumps({"invalidTokens": self.server.invalid_tokens}).encode())
 
     def log_message(self, *_arguments):
         pass

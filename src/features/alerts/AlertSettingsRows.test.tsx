@@ -1,8 +1,8 @@
-import { stubAlertsApi } from '@test/alertFixtures';
-import { renderWithProviders } from '@test/renderWithProviders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { usePreferencesStore } from '@/stores/preferencesStore';
+import { stubAlertsApi } from '@test/alertFixtures';
+import { renderWithProviders } from '@test/renderWithProviders';
 
 import { AlertSettingsRows } from './AlertSettingsRows';
 

@@ -1,3 +1,7 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { Button } from '@/components/Button';
+import { saveSession, useSessionStore } from '@/stores/sessionStore';
 import { buildFiredAlert, stubAlertsApi } from '@test/alertFixtures';
 import { apiStub, NETWORK_FAILURE } from '@test/apiStub';
 import { buildAccount } from '@test/authFixtures';
@@ -5,10 +9,6 @@ import { buildPage, buildProductSummary, PRODUCT_ID } from '@test/fixtures';
 import { resumeApp } from '@test/phone';
 import { renderApp } from '@test/renderApp';
 import { renderWithProviders } from '@test/renderWithProviders';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import { Button } from '@/components/Button';
-import { saveSession, useSessionStore } from '@/stores/sessionStore';
 
 import { AlertsEffects } from './AlertsEffects';
 import { AlertsSection } from './AlertsSection';

@@ -1,8 +1,9 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { buildAlert, buildFiredAlert, stubAlertsApi } from '@test/alertFixtures';
 import { apiStub, buildErrorResponse, NETWORK_FAILURE } from '@test/apiStub';
 import { buildPage, buildProductSummary } from '@test/fixtures';
 import { renderWithProviders } from '@test/renderWithProviders';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Alert } from './alertSchemas';
 import { AlertsSection } from './AlertsSection';

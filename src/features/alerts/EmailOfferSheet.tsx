@@ -17,6 +17,10 @@ const useOfferStore = create<{ offer: EmailOffer | null; isOpen: boolean }>(() =
   isOpen: false,
 }));
 
+export function showEmailOffer(offer: EmailOffer): void {
+  useOfferStore.setState({ offer, isOpen: true });
+}
+
 const closeSheet = () => useOfferStore.setState({ isOpen: false });
 
 /** `useConfirmDelivery` for an alert that was set in one tap, outside the Notify me sheet. */
@@ -24,7 +28,7 @@ export function useConfirmOneTapAlert() {
   const confirmDelivery = useConfirmDelivery();
   return async (alert: Alert) => {
     const offer = await confirmDelivery(alert);
-    if (offer) useOfferStore.setState({ offer, isOpen: true });
+    if (offer) showEmailOffer(offer);
   };
 }
 

@@ -1,11 +1,13 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+
 import { buildAlert, SOLD_OUT_SIZE_KEY, stubAlertsApi } from '@test/alertFixtures';
 import { apiStub, buildErrorResponse, NETWORK_FAILURE } from '@test/apiStub';
 import { buildProductSummary, PRODUCT_ID } from '@test/fixtures';
 import type { LaunchOptions } from '@test/prepareLaunch';
 import { renderWithProviders } from '@test/renderWithProviders';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useState } from 'react';
 
+import type { Alert } from './alertSchemas';
 import { AlertsEffects } from './AlertsEffects';
 import { NotifySheet } from './NotifySheet';
 import type { NotifySheetProps } from './useNotifyForm';
@@ -121,6 +123,18 @@ test('offers e-mail when the phone has no push token', async () => {
 
   expect(await screen.findByText("Push isn't available")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Get it by e-mail' })).toBeOnTheScreen();
+});
+
+test('still offers e-mail when the sheet is closed while the alert is being saved', async () => {
+  let respond: (alert: Alert) => void;
+  apiStub.on('post', '/alerts', () => new Promise<Alert>((resolve) => (respond = resolve)));
+  await submitSheet({ notificationPermission: 'denied' });
+  await waitFor(() => expect(listPostedAlerts()).toHaveLength(1));
+  await pressButton('Close');
+
+  await act(async () => respond(buildAlert()));
+
+  expect(await screen.findByRole('button', { name: 'Get it by e-mail' })).toBeOnTheScreen();
 });
 
 test('does not prompt when the server has no channel, and says where alerts appear', async () => {

@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { Schemas } from '@/services/api/types';
 
 import type { Alert, AlertType, Threshold } from './alertSchemas';
+import { showEmailOffer } from './EmailOfferSheet';
 import { useAlertActions } from './useAlertActions';
 import { useAlertOptions, useProductAlerts } from './useAlerts';
 import { useConfirmDelivery } from './useConfirmDelivery';
@@ -66,14 +67,13 @@ export function useNotifyForm({ product, sizeKey, isOpen, onClose, alert }: Noti
       };
       return confirmDelivery(await saveAlert(input, alert?.id));
     },
+    onSuccess: (emailOffer) => {
+      if (isOpen && !emailOffer) onClose();
+      // The user closed the sheet while the request was in flight.
+      if (!isOpen && emailOffer) showEmailOffer(emailOffer);
+    },
   });
-  const submit = handleSubmit(() =>
-    submission.mutate(undefined, {
-      onSuccess: (emailOffer) => {
-        if (!emailOffer) onClose();
-      },
-    }),
-  );
+  const submit = handleSubmit(() => submission.mutate());
 
   const restart = useEffectEvent(() => {
     reset(initialValues);

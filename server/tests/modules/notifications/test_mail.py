@@ -8,13 +8,6 @@ from lowtop.modules.notifications.layout import Content
 from lowtop.modules.notifications.mail import queue_mail, send_queued_mails
 from lowtop.modules.notifications.models import OutgoingMail
 from lowtop.modules.users.models import Language
-from tests.mail_server import MailServer, run_server
-
-
-@pytest.fixture
-def mail_server():
-    with run_server(MailServer()) as server:
-        yield server
 
 
 @pytest.fixture(autouse=True)
