@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 import { hideToast } from '@/components/toastStore';
 import { resetPersistedStores } from '@/stores/createPersistedStore';
@@ -18,6 +18,9 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
 });
+
+// TanStack Query notifies components from a timer, outside any test's `act`.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(async () => {
   apiStub.reset();

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod/v3';
 
-import { createPersistedStore } from './createPersistedStore';
+import { createPersistedStore, hydratePersistedStores } from './createPersistedStore';
 
 async function startStore() {
   const useStore = createPersistedStore({
@@ -10,12 +10,12 @@ async function startStore() {
     schema: z.object({ count: z.number() }),
     initialState: { count: 0 },
   });
-  await useStore.persist.rehydrate();
+  await hydratePersistedStores();
   return useStore;
 }
 
 test('restores the state of an earlier start', async () => {
-  await (await startStore()).setState({ count: 3 });
+  (await startStore()).setState({ count: 3 });
 
   expect((await startStore()).getState()).toEqual({ count: 3 });
 });
@@ -34,7 +34,7 @@ test('keeps working when the disk is full', async () => {
   const useStore = await startStore();
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
-  await useStore.setState({ count: 3 });
+  useStore.setState({ count: 3 });
 
   expect(useStore.getState()).toEqual({ count: 3 });
 });

@@ -1,8 +1,7 @@
 import type { z } from 'zod/v3';
 import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
 
-import { readStoredValue, removeStoredValue, writeStoredValue } from './storedValue';
+import { readStoredValue, writeStoredValue } from './storedValue';
 
 interface PersistedStoreOptions<State> {
   /** The storage key. */
@@ -13,7 +12,7 @@ interface PersistedStoreOptions<State> {
   initialState: State;
 }
 
-const registeredStores: { hydrate: () => Promise<void> | void; reset: () => void }[] = [];
+const registeredStores: { hydrate: () => Promise<void>; reset: () => void }[] = [];
 
 /** A zustand store of plain data, saved on each change and validated by `schema` on start. */
 export function createPersistedStore<State extends object>({
@@ -22,22 +21,13 @@ export function createPersistedStore<State extends object>({
   schema,
   initialState,
 }: PersistedStoreOptions<State>) {
-  const useStore = create<State>()(
-    persist(() => initialState, {
-      name,
-      skipHydration: true,
-      storage: {
-        getItem: async (key) => {
-          const state = await readStoredValue(key, version, schema);
-          return state && { state };
-        },
-        setItem: (key, { state }) => writeStoredValue(key, version, state),
-        removeItem: removeStoredValue,
-      },
-    }),
-  );
+  const useStore = create<State>(() => initialState);
+  useStore.subscribe((state) => writeStoredValue(name, version, state));
   registeredStores.push({
-    hydrate: useStore.persist.rehydrate,
+    async hydrate() {
+      const storedState = await readStoredValue(name, version, schema);
+      if (storedState) useStore.setState(storedState, true);
+    },
     reset: () => useStore.setState(initialState, true),
   });
   return useStore;
