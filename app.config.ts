@@ -13,6 +13,7 @@ const universalLinkHosts = API_URL?.startsWith('https://') ? [new URL(API_URL).h
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.ACCESS_WIFI_STATE',
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',

@@ -9,7 +9,7 @@ export const es: Translation<typeof en> = {
   torchOff: 'Apagar la linterna',
   typeCode: 'Escribir el código',
   scanAgain: 'Volver a escanear',
-  offlineMessage: 'Sin conexión solo puedes escanear productos que abriste hace poco.',
+  offlineMessage: 'Ahora solo puedes escanear productos que abriste hace poco.',
   idle: {
     title: '¿No tienes la caja?',
     message: 'La referencia está en la etiqueta de la lengüeta.',
