@@ -7,7 +7,7 @@ import { PressableScale } from '@/components/PressableScale';
 import { ProductImage } from '@/components/ProductImage';
 import { Text } from '@/components/Text';
 import { heroGradient } from '@/theme/colors';
-import { ThemeProvider } from '@/theme/ThemeProvider';
+import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 import { radius, spacing } from '@/theme/tokens';
 import { useIsNarrow } from '@/utils/useIsNarrow';
 
@@ -25,6 +25,7 @@ interface FeaturedDealCardProps {
 
 export function FeaturedDealCard({ deal, rank, width }: FeaturedDealCardProps) {
   const { t } = useTranslation('deals');
+  const { colors, isDark } = useTheme();
   const isNarrow = useIsNarrow();
   const { price, oldPrice, drop, shop, size, accessibilityLabel, openDeal } =
     useDealPresentation(deal);
@@ -37,7 +38,7 @@ export function FeaturedDealCard({ deal, rank, width }: FeaturedDealCardProps) {
       onPress={openDeal}
       aria-label={`${rankLabel}. ${accessibilityLabel}`}
       testID="featured-deal"
-      style={[styles.card, { width }]}
+      style={[styles.card, { width }, isDark && { borderWidth: 1, borderColor: colors.border }]}
     >
       <LinearGradient
         colors={heroGradient}
