@@ -71,6 +71,19 @@ describe('opening', () => {
     expect(await screen.findByText("We couldn't find this product")).toBeOnTheScreen();
   });
 
+  it('says the same of a malformed id', async () => {
+    const errors = [{ field: 'path.product_id', message: 'Input should be a valid UUID' }];
+    apiStub.on(
+      'get',
+      '/products/{product_id}',
+      buildErrorResponse(422, 'validation_failed', { errors }),
+    );
+
+    await renderProductScreen({ productId: 'damaged' });
+
+    expect(await screen.findByText("We couldn't find this product")).toBeOnTheScreen();
+  });
+
   it('applies a live price change', async () => {
     stubProduct();
     await renderProductScreen();

@@ -42,7 +42,7 @@ export function ProductScreen({ route, navigation }: StackScreenProps<'Product'>
   const openShop = useOpenShop();
   const { page, updatePage, openColourway } = useProductPageState(route.params);
   const [isSizeSheetOpen, setIsSizeSheetOpen] = useState(false);
-  const query = useProduct(page.productId);
+  const query = useProduct(page.productId, route.params.sizeKey);
   const product = query.data;
   const productId = product?.id ?? page.productId;
 

@@ -6,7 +6,7 @@ import type { ProductSnapshot } from '@/features/recent/productSnapshot';
 import { useStoredProduct } from '@/features/recent/useStoredProduct';
 import { ONE_SIZE_KEY } from '@/features/sizes/formatSize';
 import { getSizePreferenceKey, useSizePreference } from '@/features/sizes/useSizePreference';
-import { ApiError } from '@/services/api/ApiError';
+import { hasErrorCode } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
 import { useApi } from '@/services/api/useApi';
 import { useServices } from '@/services/ServicesContext';
@@ -14,12 +14,13 @@ import { usePriceParameters } from '@/stores/preferencesStore';
 
 /** A weak signal can recover without any connectivity event. */
 const RECOVERY_INTERVAL_MS = 15_000;
+const MAX_SIZE_KEY_LENGTH = 40;
 
+/** An unknown id, or one that is not a UUID, as a damaged link has. */
 function isNotFoundError(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    (error.code === 'product_not_found' || error.code === 'validation_failed')
-  );
+  if (hasErrorCode(error, 'product_not_found')) return true;
+  const fieldErrors = hasErrorCode(error, 'validation_failed') ? error.body.errors : undefined;
+  return Array.isArray(fieldErrors) && fieldErrors.some(({ field }) => field === 'path.product_id');
 }
 
 function getDisplayedProduct(
@@ -41,12 +42,16 @@ function getDisplayedProduct(
 /**
  * A product with its offers in every size. `data` is the copy among the recent products until a
  * request succeeds; `error` then tells why it is old, and `dataUpdatedAt` since when.
+ * `initialSizeKey` only sets the size in which the response prices the colourways.
  */
-export function useProduct(productId: string | undefined) {
+export function useProduct(productId: string | undefined, initialSizeKey?: string) {
   const { t } = useTranslation('sizes');
   const api = useApi();
   const { clock, network } = useServices();
-  const parameters = usePriceParameters();
+  const parameters = {
+    ...usePriceParameters(),
+    sizeKey: initialSizeKey?.slice(0, MAX_SIZE_KEY_LENGTH) || undefined,
+  };
   const sizePreferenceKey = getSizePreferenceKey(useSizePreference());
   const stored = useStoredProduct(productId);
 
