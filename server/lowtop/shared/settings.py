@@ -2,6 +2,7 @@
 
 from pathlib import Path
 from typing import Annotated, Self
+from urllib.parse import urlsplit
 
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import BeforeValidator, Field, SecretStr, field_validator, model_validator
@@ -21,6 +22,15 @@ SETTING_GROUPS = (
 def split_commas(value: str | list[str]) -> list[str]:
     items = value.split(",") if isinstance(value, str) else value
     return [item.strip() for item in items if item.strip()]
+
+
+def is_smtp_url(value: str) -> bool:
+    try:
+        url = urlsplit(value)
+        return url.scheme in ("smtp", "smtps") and bool(url.hostname) and url.port != 0
+    except ValueError:
+        # Its message can quote part of the password.
+        return False
 
 
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
@@ -85,6 +95,15 @@ class Settings(DatabaseSettings):
     @classmethod
     def strip_trailing_slash(cls, public_url: str) -> str:
         return public_url.rstrip("/")
+
+    @field_validator("smtp_url")
+    @classmethod
+    def check_smtp_url(cls, smtp_url: SecretStr | None) -> SecretStr | None:
+        if smtp_url is not None and not is_smtp_url(smtp_url.get_secret_value()):
+            raise ValueError(
+                "must be smtp[s]://[user:password@]host[:port], with percent-encoded credentials"
+            )
+        return smtp_url
 
     @field_validator("staff_emails")
     @classmethod

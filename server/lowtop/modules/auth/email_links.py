@@ -78,13 +78,21 @@ def send_email_link(
     queue_mail(session, email, content, now, expires_at)
 
 
-def redeem_link_token(session: Session, token: str, purpose: LinkPurpose, now: datetime) -> str:
+def redeem_link_token(
+    session: Session,
+    token: str,
+    purpose: LinkPurpose,
+    now: datetime,
+    expected_email: str | None = None,
+) -> str:
     """Consume the link of `token` and return its address."""
     link = session.scalar(
         select(EmailLink).filter_by(token_hash=hash_token(token), purpose=purpose).with_for_update()
     )
     if link is None:
         raise EmailLinkError("link_invalid", "token is unknown.")
+    if expected_email not in (None, link.email):
+        raise EmailLinkError("link_email_mismatch", "token was not mailed to expectedEmail.")
     return consume_link(link, now)
 
 
@@ -109,7 +117,9 @@ def redeem_link_code(
         link.failed_attempt_count += 1
     # The error below rolls the request's transaction back, and the attempt must still count.
     session.commit()
-    if links and all(link.failed_attempt_count >= MAX_FAILED_ATTEMPT_COUNT for link in links):
+    # A used link must not affect the response, which would reveal that the address has an account.
+    attempt_counts = [link.failed_attempt_count for link in links if not link.is_used]
+    if attempt_counts and min(attempt_counts) >= MAX_FAILED_ATTEMPT_COUNT:
         raise EmailLinkError("code_attempts_exceeded", "Too many wrong codes; request a new mail.")
     raise EmailLinkError("code_invalid", "code does not match a mail sent to this address.")
 

@@ -31,8 +31,11 @@ def merge_device(
     lock_user(session, account)
     # A concurrent merge may have changed both rows while this one waited for the lock.
     session.expire_all()
+    # FOR UPDATE would deadlock with an ingest that holds an alert and inserts its notification.
     device_user = session.scalar(
-        select(User).filter_by(device_id_hash=hash_device_id(device_id)).with_for_update()
+        select(User)
+        .filter_by(device_id_hash=hash_device_id(device_id))
+        .with_for_update(key_share=True)
     )
     if device_user is not None:
         merge_preferences(session, device_user, account, now)

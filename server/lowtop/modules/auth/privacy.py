@@ -83,4 +83,6 @@ def delete_user(session: Session, user: User, now: datetime) -> None:
     if user.email:
         session.execute(delete(EmailLink).filter_by(email=user.email))
         session.execute(delete(OutgoingMail).filter_by(recipient=user.email))
+    # Ingest locks an alert before its user. The cascade would use the opposite order and deadlock.
+    session.execute(select(Alert.id).filter_by(user_id=user.id).with_for_update())
     session.delete(user)

@@ -54,8 +54,10 @@ def create_session(
 ) -> IssuedSession:
     """Exchange a single-use grant for tokens. The first sign-in creates the account."""
     match grant:
-        case EmailLinkGrant(token=token):
-            email = email_links.redeem_link_token(session, token, LinkPurpose.APP, now)
+        case EmailLinkGrant(token=token, expected_email=expected_email):
+            email = email_links.redeem_link_token(
+                session, token, LinkPurpose.APP, now, expected_email
+            )
             account = accounts.get_or_create_email_account(session, email, now)
         case EmailCodeGrant(email=email, code=code):
             email_links.redeem_link_code(session, settings, email, code, LinkPurpose.APP, now)

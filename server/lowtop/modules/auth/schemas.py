@@ -43,6 +43,8 @@ class Grant(ApiModel):
 
 class EmailLinkGrant(Grant):
     token: Token
+    expected_email: EmailAddress | None = None
+    """When set, a link that was mailed to another address is refused and not consumed."""
 
 
 class EmailCodeGrant(Grant):

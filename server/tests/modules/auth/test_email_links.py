@@ -73,6 +73,25 @@ def test_unknown_link_is_refused(phone):
     assert get_error(phone.redeem_grant(token="unknown")) == (400, "link_invalid")
 
 
+def test_link_of_the_expected_address_signs_in(phone):
+    response = phone.redeem_grant(token=phone.request_mail().token, expectedEmail=EMAIL.upper())
+
+    assert response.json()["account"]["email"] == EMAIL
+
+
+def test_link_of_another_address_is_refused(phone):
+    response = phone.redeem_grant(token=phone.request_mail().token, expectedEmail="sam@example.com")
+
+    assert get_error(response) == (400, "link_email_mismatch")
+
+
+def test_address_mismatch_does_not_consume_the_link(phone):
+    mail = phone.request_mail()
+    phone.redeem_grant(token=mail.token, expectedEmail="sam@example.com")
+
+    assert phone.redeem_grant(token=mail.token).status_code == 200
+
+
 def test_staff_link_does_not_sign_in_to_the_app(phone, session, settings, clock):
     send_email_link(session, settings, EMAIL, clock.now, LinkPurpose.STAFF)
     session.commit()
@@ -153,6 +172,15 @@ def test_response_is_the_same_with_and_without_an_account(phone, client):
     )
 
     assert (known.status_code, known.content) == (unknown.status_code, unknown.content)
+
+
+def test_wrong_codes_do_not_reveal_a_recent_sign_in(phone, other_phone):
+    mail = phone.request_mail()
+    phone.redeem_grant(token=mail.token)
+
+    response = send_wrong_codes(other_phone, mail, MAX_FAILED_ATTEMPT_COUNT)
+
+    assert get_error(response) == (400, "code_invalid")
 
 
 def test_database_holds_no_secret_once_the_mail_has_left(phone, context):

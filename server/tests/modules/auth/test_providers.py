@@ -212,6 +212,20 @@ def test_unverified_address_links_to_nothing(browser, phone, email_verified):
     assert browser.sign_in(email_verified=email_verified)["account"]["email"] is None
 
 
+def test_non_ascii_address_does_not_link_to_its_ascii_lower_case(browser, phone):
+    phone.sign_in("kim@example.com")
+
+    account = browser.sign_in(email="\N{KELVIN SIGN}im@example.com")["account"]
+
+    assert account["id"] != phone.tokens["account"]["id"]
+
+
+def test_internationalized_domain_links_to_its_account(browser, phone):
+    phone.sign_in("alex@españa.com")
+
+    assert browser.sign_in(email="alex@españa.com")["account"] == phone.tokens["account"]
+
+
 def test_subject_keeps_its_account_when_its_address_changes(apple):
     account = apple.sign_in()["account"]
 

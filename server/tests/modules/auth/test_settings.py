@@ -17,6 +17,22 @@ def test_incomplete_provider_is_refused():
         Settings(**REQUIRED, google_client_id="client")
 
 
+@pytest.mark.parametrize(
+    "smtp_url", ["mail.example.com:587", "https://example.com", "smtp://", "smtp://host:port"]
+)
+def test_malformed_smtp_url_is_refused(smtp_url):
+    with pytest.raises(ValidationError, match="smtp_url"):
+        Settings(**REQUIRED, smtp_url=smtp_url)
+
+
+def test_smtp_url_error_omits_the_password():
+    # An unescaped "/" ends the authority, so the start of the password parses as the port.
+    with pytest.raises(ValidationError) as error:
+        Settings(**REQUIRED, smtp_url="smtp://user:hunter/2@example.com")
+
+    assert "hunter" not in str(error.value)
+
+
 def test_malformed_apple_key_is_refused():
     with pytest.raises(ValidationError, match="PEM"):
         Settings(**REQUIRED, apple_private_key="AuthKey.p8")

@@ -10,9 +10,11 @@ from urllib.parse import urlencode
 
 import httpx
 import jwt
+from email_validator import EmailNotValidError
 from google.auth.exceptions import GoogleAuthError
 
 from lowtop.modules.auth.models import Provider
+from lowtop.modules.auth.schemas import normalize_email
 from lowtop.shared.settings import Settings
 
 TIMEOUT_SECONDS = 5
@@ -47,9 +49,12 @@ def post_form(url: str, form: Mapping[str, str]) -> httpx.Response:
 
 def get_verified_email(claims: Mapping[str, Any]) -> str | None:
     # Apple sends either a boolean or a string.
-    is_verified = claims.get("email_verified") in (True, "true")
-    email = claims.get("email")
-    return email.lower() if is_verified and isinstance(email, str) else None
+    if claims.get("email_verified") not in (True, "true"):
+        return None
+    try:
+        return normalize_email(str(claims.get("email")))
+    except EmailNotValidError:
+        return None
 
 
 class IdentityProvider(ABC):
