@@ -1,7 +1,6 @@
 """The conditions of price and restock alerts, as SQL. Firing and the recheck share them."""
 
 from datetime import datetime
-from typing import Any
 
 from sqlalchemy import (
     BigInteger,
@@ -11,7 +10,6 @@ from sqlalchemy import (
     and_,
     case,
     cast,
-    exists,
     false,
     func,
     or_,
@@ -92,20 +90,10 @@ def select_restocked_offer(
     product_id: Expression,
     size_keys: Expression,
     country: Expression,
-    change_filter: ColumnElement[Any],
+    is_restocked: ColumnElement[bool],
 ) -> Query:
-    """At most one row: the best available offer size that a matching change made available."""
+    """At most one row: the best available `OfferSize` for which `is_restocked` holds."""
     offer = select_shop_offers(product_id, country, NOW)
-    has_change = (
-        exists()
-        .where(
-            OfferSizeChange.offer_id == OfferSize.offer_id,
-            OfferSizeChange.size_key == OfferSize.size_key,
-            BECAME_AVAILABLE,
-            change_filter,
-        )
-        .correlate_except(OfferSizeChange)
-    )
     display_price = build_converted_cents(OfferSize.price_cents, offer.c.rate)
     return (
         select(
@@ -119,7 +107,9 @@ def select_restocked_offer(
             ),
         )
         .join_from(offer, OfferSize, OfferSize.offer_id == offer.c.offer_id)
-        .where(OfferSize.is_available, build_size_filter(OfferSize.size_key, size_keys), has_change)
+        .where(
+            OfferSize.is_available, build_size_filter(OfferSize.size_key, size_keys), is_restocked
+        )
         .order_by(*build_ranking_order(offer, OfferSize.price_cents), OfferSize.size_key)
         .limit(ONE)
         .correlate_except(offer, OfferSize)

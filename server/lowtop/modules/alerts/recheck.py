@@ -2,24 +2,35 @@
 
 from datetime import datetime
 
-from sqlalchemy import DateTime, RowMapping, bindparam, null, select, true
+from sqlalchemy import DateTime, RowMapping, bindparam, exists, null, select, true
 from sqlalchemy.orm import Session
 
 from lowtop.modules.alerts.conditions import (
     ALERT_SIZE_KEYS,
+    BECAME_AVAILABLE,
     build_display_baseline,
     build_price_condition,
     select_restocked_offer,
 )
 from lowtop.modules.alerts.models import Alert
 from lowtop.modules.notifications.models import AlertType, Notification
-from lowtop.modules.offers.models import OfferSizeChange
+from lowtop.modules.offers.models import OfferSize, OfferSizeChange
 from lowtop.modules.offers.ranking import COUNTRY, select_best_offer
 
 FIRST_FIRED_AT = bindparam("first_fired_at", type_=DateTime(timezone=True))
 BEST_OFFER = select_best_offer(Alert.product_id, ALERT_SIZE_KEYS).lateral()
+WAS_RESTOCKED = (
+    exists()
+    .where(
+        OfferSizeChange.offer_id == OfferSize.offer_id,
+        OfferSizeChange.size_key == OfferSize.size_key,
+        OfferSizeChange.changed_at >= FIRST_FIRED_AT,
+        BECAME_AVAILABLE,
+    )
+    .correlate_except(OfferSizeChange)
+)
 RESTOCKED_OFFER = select_restocked_offer(
-    Alert.product_id, ALERT_SIZE_KEYS, COUNTRY, OfferSizeChange.changed_at >= FIRST_FIRED_AT
+    Alert.product_id, ALERT_SIZE_KEYS, COUNTRY, WAS_RESTOCKED
 ).lateral()
 IS_CLAIMED_ALERT = Alert.id == bindparam("alert_id")
 NO_OLD_PRICE = null().label("old_price_cents")

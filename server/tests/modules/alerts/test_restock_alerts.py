@@ -80,3 +80,16 @@ def test_stock_that_is_gone_by_delivery_starts_no_cooldown(phone, ingest, set_pr
     ingest({"43": 9000})
     set_prices(SOLD_OUT, 11000, size_key="43")
     assert phone.list_notified_prices() == [11000]
+
+
+def test_any_size_alert_ignores_a_new_size_while_another_is_in_stock(phone, set_prices):
+    phone.create_alert(size=None, type="restock")
+    set_prices(9000, size_key="44")
+    assert phone.list_notifications() == []
+
+
+def test_any_size_alert_fires_once_for_several_new_sizes(phone, set_prices, ingest):
+    set_prices(SOLD_OUT)
+    phone.create_alert(size=None, type="restock")
+    ingest({"44": 9500, "45": 9000})
+    assert phone.list_notified_prices() == [9000]
