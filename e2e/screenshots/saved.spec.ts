@@ -1,7 +1,20 @@
+import type { Locator } from '@playwright/test';
+
 import { describeVariants, STYLE_CODES, test } from '../support';
 import { saveProducts } from '../support/savedItems';
 
 const { adidas, deadImage, longName, singleShop, sixtyShops, soldOut, typical } = STYLE_CODES;
+
+/** Uses touch events, because the end of a mouse drag also clicks the row. */
+async function swipeLeft(row: Locator): Promise<void> {
+  const session = await row.page().context().newCDPSession(row.page());
+  const y = await row.evaluate((element) => element.getBoundingClientRect().top + 30);
+  for (const x of [240, 210, 180, 150, 120]) {
+    const type = x === 240 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
 
 describeVariants(() => {
   test('products', async ({ app, backend, capture, page, t }) => {
@@ -12,6 +25,9 @@ describeVariants(() => {
     await app.open('saved');
     await page.getByText('7/50').waitFor();
     await capture('list');
+
+    await swipeLeft(page.getByTestId('saved-item').nth(1));
+    await capture('swiped');
 
     await page.getByRole('button', { name: t('saved:editProducts') }).click();
     await page.getByRole('button', { name: t('saved:removeItem', { name: 'Air Force' }) }).click();
@@ -25,6 +41,13 @@ describeVariants(() => {
       .first()
       .waitFor();
     await capture('offline');
+  });
+
+  test('AMOLED', async ({ app, backend, capture, page }) => {
+    await saveProducts(app, backend, [singleShop, typical], '42');
+    await app.open('saved', { preferences: { theme: 'amoled' } });
+    await page.getByText('2/50').waitFor();
+    await capture('amoled');
   });
 
   test('without products', async ({ app, capture, page, t }) => {

@@ -82,6 +82,8 @@ export function SavedItemRow({ item, isEditing, onRemove }: SavedItemRowProps) {
 
   return (
     <Swipeable
+      // A new key closes a swiped row when editing starts.
+      key={String(isEditing)}
       enabled={!isEditing}
       overshootRight={false}
       childrenContainerStyle={styles.foreground}

@@ -102,7 +102,8 @@ export const SearchResults = memo(function SearchResults({
       numColumns={columnCount}
       keyExtractor={(product) => product.id}
       skeleton={skeleton}
-      isCompact={query === ''}
+      // A vertically centred message would be behind the keyboard.
+      isCompact
       empty={
         search.isPlaceholderData ? (
           <View style={styles.gutters}>{skeleton}</View>
