@@ -17,7 +17,7 @@ export const es: Translation<typeof en> = {
   empty: {
     title: 'Sin resultados: prueba con la referencia.',
     noProducts: 'Aún no hay nada por aquí',
-    hint: 'La referencia está en la caja y en la etiqueta de la lengüeta, como CW2288-111.',
+    hint: 'Es un código como CW2288-111. Está en la caja y en la etiqueta de la lengüeta.',
     filteredHint: 'Puede que tus filtros oculten algunos productos.',
     clearFilters: 'Quitar filtros',
     scan: 'Escanear la caja',
