@@ -6,6 +6,8 @@ BARCODE_LENGTH = 14
 BARCODE_PATTERN = re.compile(r"[0-9]{12,14}")
 DIGIT_VALUES = bytes.maketrans(b"0123456789", bytes(range(10)))
 STYLE_CODE_SEPARATORS = re.compile(r"[\s._\-‐-―−]+")
+STYLE_CODE_WORD = re.compile(r"[A-Za-z0-9]*[0-9]{3}[A-Za-z0-9]*(?:-[A-Za-z0-9]{2,4}\b)?")
+MIN_STYLE_CODE_LENGTH = 6
 
 
 def normalize_barcode(text: str) -> str | None:
@@ -21,3 +23,9 @@ def normalize_barcode(text: str) -> str | None:
 
 def normalize_style_code(text: str) -> str:
     return STYLE_CODE_SEPARATORS.sub("", text).upper()
+
+
+def list_embedded_codes(text: str) -> list[str]:
+    """Return the normalised words of a title or link that can be a style code or barcode."""
+    codes = map(normalize_style_code, STYLE_CODE_WORD.findall(text))
+    return [code for code in codes if len(code) >= MIN_STYLE_CODE_LENGTH]

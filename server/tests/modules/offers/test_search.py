@@ -48,6 +48,17 @@ def catalogue(factory):
         ("stussy cafe", "Men's Tee"),
         ("STÜSSY", "Men's Tee"),
         ("men’s tee", "Men's Tee"),
+        ("air force one", "Air Force 1 '07"),
+        ("airforce1", "Air Force 1 '07"),
+        ("newbalance550", "550"),
+        ("jor dan 4", "Air Jordan 4 Retro"),
+        ("jordan 👟", "Air Jordan 4 Retro"),
+        ("new balance shoes", "550"),
+        ("Zapatillas Nike Air Force 1 '07 Hombre", "Air Force 1 '07"),
+        ("New Balance 550 Premium Leather Sea Salt", "550"),
+        ("New Balance 550 Retro 'Sea Salt' Men's Shoes", "550"),
+        ("Basket AF Triple Blanc (CW2288-111), pointure 42", "Air Force 1 '07"),
+        ("http://127.0.0.1/t/white-shoes/cw2288-111?size=42", "Air Force 1 '07"),
     ],
 )
 def test_query_finds_exactly_its_product(search, query, expected_model):
@@ -55,7 +66,21 @@ def test_query_finds_exactly_its_product(search, query, expected_model):
 
 
 @pytest.mark.usefixtures("catalogue")
-@pytest.mark.parametrize("query", ["zzzzzz", "cw2289-111", "nike 550", "!&|:*'()\\", "%"])
+@pytest.mark.parametrize(
+    "query",
+    [
+        "zzzzzz",
+        "cw2289-111",
+        "nike 550",
+        "nike mercurial",
+        "New Balance 574 Sea Salt Leather",
+        "a sentence that only mentions nike",
+        "ナイキ",
+        "👟",
+        "!&|:*'()\\",
+        "%",
+    ],
+)
 def test_query_without_a_match_finds_nothing(search, query):
     assert search(query) == []
 
@@ -72,6 +97,20 @@ def test_whole_words_rank_before_prefixes(factory, search):
     factory.create_product(model="Jordan 1")
 
     assert search("jordan 1") == ["Jordan 1", "Jordan 11"]
+
+
+def test_named_gender_ranks_first(factory, search):
+    factory.create_product(model="Dunk High", shop_count=30)
+    factory.create_product(model="Dunk Low", gender="women")
+
+    assert search("women's dunk") == ["Dunk Low", "Dunk High"]
+
+
+def test_title_with_an_exact_match_lists_no_looser_one(factory, search):
+    factory.create_product(model="Dunk High", colourway="White Black", shop_count=30)
+    factory.create_product(model="Dunk Low", colourway="White Black")
+
+    assert search("nike dunk low white black") == ["Dunk Low"]
 
 
 def test_empty_query_lists_products_by_shop_count(factory, search):
