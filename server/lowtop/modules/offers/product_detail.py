@@ -57,10 +57,9 @@ def build_product_detail(
         )
     ]
     size_keys = ranked.size_keys | {barcode.size_key for barcode in barcodes}
-    preferred_keys = _narrow_preferred_keys(
-        charts.resolve_preference(size).get(chart_id), size_keys
-    )
-    selected_keys = [size_key] if size_key else preferred_keys
+    preferred_keys = _resolve_preferred_keys(charts, chart_id, size, size_keys)
+    # A size that cannot match, such as an adult's on a children's shoe, selects any size.
+    selected_keys = [size_key] if size_key else preferred_keys or None
     size_keys.update(preferred_keys or ())
     sizes = []
     for key in charts.sort_size_keys(chart_id, size_keys):
@@ -107,8 +106,17 @@ def _sort_for_sizes(
     return [offers_by_id[offer_id] for offer_id in dict.fromkeys([*leading_ids, *offers_by_id])]
 
 
-def _narrow_preferred_keys(keys: list[str] | None, listed_keys: set[str]) -> list[str] | None:
-    """Every clothing preference also accepts ONE_SIZE; keep only the kind that the product has."""
-    if not keys or ONE_SIZE not in keys:
+def _resolve_preferred_keys(
+    charts: SizeCharts, chart_id: str, size: SizePreference, listed_keys: set[str]
+) -> list[str] | None:
+    """Resolve `size`, without the alternatives that would only add unlisted sizes to the picker."""
+    keys = charts.resolve_preference(size).get(chart_id)
+    if not keys:
         return keys
-    return [key for key in keys if (key == ONE_SIZE) == (ONE_SIZE in listed_keys)]
+    if ONE_SIZE in keys:
+        return [key for key in keys if (key == ONE_SIZE) == (ONE_SIZE in listed_keys)]
+    chart = charts.find_shoe_chart(chart_id)
+    if chart and chart.is_generic:
+        # One US or UK label spans the halves and the thirds of different brands.
+        return [key for key in keys if key in listed_keys] or keys[:1]
+    return keys

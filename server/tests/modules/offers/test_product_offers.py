@@ -176,6 +176,23 @@ def test_colourways_are_priced_in_the_requested_size(factory, product, get_detai
     ]
 
 
+def test_colourways_are_priced_in_any_size_when_no_size_can_match(factory, product, get_detail):
+    factory.set_offer(product, factory.create_shop(), {"42": 10000})
+
+    colourways = get_detail(size="36", sizeGender="kids")["colourways"]
+
+    assert colourways[0]["priceCents"] == 10000
+
+
+def test_generic_chart_adds_no_unlisted_size_beside_a_listed_match(factory, client):
+    product = factory.create_product(brand="Karhu", size_chart_id="generic:men")
+    factory.set_offer(product, factory.create_shop(), {"42.5": 10000})
+
+    response = client.get(f"/products/{product.id}", params={"sizeSystem": "US", "size": "9"})
+
+    assert [size["key"] for size in response.json()["sizes"]] == ["42.5"]
+
+
 def test_colourways_endpoint_prices_another_size(factory, product, client):
     factory.set_offer(product, factory.create_shop(), {"42": 10000, "43": 11000})
 
