@@ -60,7 +60,11 @@ export function createFakeServices(config: PreviewConfig & { apiUrl: string }) {
     shopBrowser: createFakeShopBrowser(),
     authBrowser: createFakeAuthBrowser(),
     crashReporter: { recordError: (error: Error) => void errors.push(error), errors },
-    fileExporter: { exportFile: async (file: ExportedFile) => void files.push(file), files },
+    fileExporter: {
+      exportFile: async (file: ExportedFile) => void files.push(file),
+      deleteExportedFiles: () => void files.splice(0),
+      files,
+    },
     imageStore: createFakeImageStore(config.standInUrl),
     system: createFakeSystem(config.locale ?? 'en-ES'),
   };

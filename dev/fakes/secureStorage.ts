@@ -1,13 +1,12 @@
 import type { SecureStorage } from '@/services/types';
 
-type SyncStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
+type SyncStorage = Pick<Storage, 'getItem' | 'setItem'>;
 
 function createMemoryStorage(): SyncStorage {
   const values = new Map<string, string>();
   return {
     getItem: (key) => values.get(key) ?? null,
     setItem: (key, value) => values.set(key, value),
-    removeItem: (key) => values.delete(key),
   };
 }
 
@@ -15,6 +14,5 @@ export function createFakeSecureStorage(storage = createMemoryStorage()): Secure
   return {
     getItem: async (key) => storage.getItem(`secure.${key}`),
     setItem: async (key, value) => storage.setItem(`secure.${key}`, value),
-    removeItem: async (key) => storage.removeItem(`secure.${key}`),
   };
 }

@@ -29,12 +29,11 @@ export interface Haptics {
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
 }
 
 /** A source of `lowtop://` URLs. */
 export interface UrlSource {
-  /** The URL that cold-started the app, if any. */
+  /** The URL that cold-started the app, if any. Later calls resolve with null. */
   getInitialUrl(): Promise<string | null>;
   /** URLs opened while the app is in the foreground or the background. */
   onOpenUrl(listener: (url: string) => void): Unsubscribe;
@@ -56,6 +55,8 @@ export interface LocalNotification {
 export interface LocalNotifications extends PermissionService, UrlSource {
   /** Creates or renames an Android channel. Android 13 prompts only once a channel exists. */
   setChannel(channel: { id: string; name: string }): Promise<void>;
+  /** True when the user has turned off this Android channel. The permission stays granted. */
+  isChannelBlocked(id: string): Promise<boolean>;
   schedule(notification: LocalNotification): Promise<void>;
   cancel(id: string): Promise<void>;
   getScheduledIds(): Promise<string[]>;
@@ -100,6 +101,8 @@ export interface ExportedFile {
 
 export interface FileExporter {
   exportFile(file: ExportedFile): Promise<void>;
+  /** Deletes the app's copies of the exported files. It never throws. */
+  deleteExportedFiles(): void;
 }
 
 /** Durable copies of the recent products' pictures. */

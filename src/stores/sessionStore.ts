@@ -46,8 +46,12 @@ function parseSession(json: string | null): Session | null {
   }
 }
 
-/** Loads the stored session, or starts an anonymous one. */
+/**
+ * Loads the stored session, or starts an anonymous one. When secure storage is unreadable it
+ * rejects, and leaves a temporary device id that does not replace the stored session.
+ */
 export async function restoreSession(secureStorage: SecureStorage): Promise<void> {
+  useSessionStore.setState({ deviceId: createUuid(), account: null }, true);
   // The iOS keychain outlives an uninstall, so a session without the marker is a stale one.
   const isInstalled = await readStoredValue(INSTALL_MARKER_KEY, 1, z.boolean());
   const session = isInstalled ? parseSession(await secureStorage.getItem(SESSION_KEY)) : null;
@@ -71,7 +75,11 @@ export function getSessionHeaders(): Record<string, string> {
   return buildSessionHeaders(useSessionStore.getState());
 }
 
+export function selectUserKey({ account, deviceId }: Session): string {
+  return account?.id ?? deviceId;
+}
+
 /** Identifies whose data a query holds. Include it in the key of every user-data query. */
 export function useUserKey(): string {
-  return useSessionStore((session) => session.account?.id ?? session.deviceId);
+  return useSessionStore(selectUserKey);
 }

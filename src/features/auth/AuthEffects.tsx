@@ -19,7 +19,7 @@ export function AuthEffects() {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { haptics } = useServices();
+  const { fileExporter, haptics } = useServices();
   const getSignedInMessage = useSignedInMessage();
   useAccountMerge();
 
@@ -41,6 +41,7 @@ export function AuthEffects() {
       // An anonymous user has no address.
       updatePreferences({ channel: 'push' });
     }
+    if (session.deviceId !== previous.deviceId) fileExporter.deleteExportedFiles();
     if (session.wasRevoked && !previous.wasRevoked) {
       showToast({
         message: t('card.revokedTitle'),

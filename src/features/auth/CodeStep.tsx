@@ -6,19 +6,17 @@ import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toastStore';
-import { ApiError } from '@/services/api/ApiError';
 import { spacing } from '@/theme/tokens';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { formatEmail } from './formatEmail';
 import { RequestErrorBanner } from './RequestErrorBanner';
+import { isRefusal } from './requestErrors';
 import { useSignInStore } from './signInStore';
 import { StepHeading } from './StepHeading';
 import { useErrorMessage } from './useErrorMessage';
 import { useRedeemGrant } from './useRedeemGrant';
 import { useRequestEmailLink } from './useRequestEmailLink';
-
-const isRefusal = (error: unknown) => error instanceof ApiError && error.kind === 'rejected';
 
 export function CodeStep({ email }: { email: string }) {
   const { t } = useTranslation(['auth', 'common']);

@@ -14,7 +14,7 @@ export function DeleteDataSheet({ isOpen, onClose }: { isOpen: boolean; onClose:
   const { t } = useTranslation('auth');
   const api = useApi();
   const queryClient = useQueryClient();
-  const { secureStorage } = useServices();
+  const { imageStore, secureStorage } = useServices();
   const isSignedIn = useSessionStore((session) => session.account !== null);
   const deletion = useMutation({
     mutationFn: async () => {
@@ -23,6 +23,7 @@ export function DeleteDataSheet({ isOpen, onClose }: { isOpen: boolean; onClose:
       queryClient.removeQueries();
       resetPersistedStores();
       await startAnonymousSession(secureStorage);
+      await imageStore.retainImages([]);
     },
     onSuccess: () => showToast({ message: t('privacy.deleted') }),
   });

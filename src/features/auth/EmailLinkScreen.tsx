@@ -1,13 +1,14 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ApiError, hasErrorCode } from '@/services/api/ApiError';
+import { hasErrorCode } from '@/services/api/ApiError';
 
 import { formatEmail } from './formatEmail';
 import { RequestErrorBanner } from './RequestErrorBanner';
+import { isRefusal } from './requestErrors';
 import { SignInFrame } from './SignInFrame';
 import { SignInProgress } from './SignInProgress';
 import { useSignInStore } from './signInStore';
@@ -45,30 +46,26 @@ function RefusedLink({ error, onOpenSignIn }: { error: Error; onOpenSignIn: () =
 function LinkRedemption({ token, onOpenSignIn }: { token: string; onOpenSignIn: () => void }) {
   const { t } = useTranslation('auth');
   // Someone else's link would move this phone's list into their account, so it needs consent.
-  const wasRequestedHere = useSignInStore((state) => state.request !== null);
-  const { mutate, error, isIdle } = useRedeemGrant();
-  const redeemLink = () => mutate({ token });
+  const [expectedEmail] = useState(() => useSignInStore.getState().request?.email);
+  const { mutate, error, isIdle, variables } = useRedeemGrant();
 
-  const redeemRequestedLink = useEffectEvent(() => {
-    if (wasRequestedHere) redeemLink();
-  });
-  useEffect(() => redeemRequestedLink(), []);
+  useEffect(() => {
+    if (expectedEmail) mutate({ token, expectedEmail });
+  }, [expectedEmail, mutate, token]);
 
-  if (error) {
-    const isRefused =
-      error instanceof ApiError && error.kind === 'rejected' && error.status !== 429;
-    if (isRefused) return <RefusedLink error={error} onOpenSignIn={onOpenSignIn} />;
-    return <ErrorState error={error} onRetry={redeemLink} />;
+  if ((isIdle && !expectedEmail) || hasErrorCode(error, 'link_email_mismatch')) {
+    return (
+      <EmptyState
+        icon="phone-portrait-outline"
+        title={t('link.confirmTitle')}
+        message={t('link.confirmMessage')}
+        action={{ label: t('link.confirm'), onPress: () => mutate({ token }) }}
+      />
+    );
   }
-  if (wasRequestedHere || !isIdle) return <SignInProgress />;
-  return (
-    <EmptyState
-      icon="phone-portrait-outline"
-      title={t('link.confirmTitle')}
-      message={t('link.confirmMessage')}
-      action={{ label: t('link.confirm'), onPress: redeemLink }}
-    />
-  );
+  if (!error) return <SignInProgress />;
+  if (isRefusal(error)) return <RefusedLink error={error} onOpenSignIn={onOpenSignIn} />;
+  return <ErrorState error={error} onRetry={() => mutate(variables ?? { token, expectedEmail })} />;
 }
 
 export function EmailLinkScreen({ route, navigation }: StackScreenProps<'EmailLink'>) {

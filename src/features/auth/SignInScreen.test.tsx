@@ -5,7 +5,10 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { apiStub, buildErrorResponse, NETWORK_FAILURE } from '@test/apiStub';
 import { buildIssuedSession } from '@test/authFixtures';
 import { resumeApp } from '@test/phone';
+import { stubPreferences } from '@test/recommendationFixtures';
 import { renderSignInRoutes } from '@test/renderSignInRoutes';
+
+import { useSignInStore } from './signInStore';
 
 const EMAIL = 'alex@example.com';
 const SIGNED_IN = `Signed in as ${EMAIL}`;
@@ -28,6 +31,7 @@ function stubMethods(methods: Schemas['SignInMethods']['methods']) {
 }
 
 beforeEach(() => {
+  stubPreferences();
   stubMethods(['email', 'apple', 'google']);
   apiStub.on('post', '/auth/email-link', { expiresInSeconds: 900 });
   apiStub.on('post', '/auth/token', buildIssuedSession());
@@ -164,6 +168,27 @@ describe('link', () => {
     expect(apiStub.getRequests('post', '/auth/token')).toEqual([]);
   });
 
+  test('uses a link to the requested address without asking', async () => {
+    useSignInStore.setState({ request: { email: EMAIL, expiresAt: 0 } });
+
+    await renderSignInRoutes('EmailLink');
+
+    expect(await screen.findByText(SIGNED_IN)).toBeOnTheScreen();
+  });
+
+  test('asks before it uses a link to another address than the requested one', async () => {
+    useSignInStore.setState({ request: { email: 'sam@example.com', expiresAt: 0 } });
+    apiStub.on('post', '/auth/token', ({ body }) =>
+      body.expectedEmail ? buildErrorResponse(400, 'link_email_mismatch') : buildIssuedSession(),
+    );
+    await renderSignInRoutes('EmailLink');
+    await screen.findByText('Sign in on this phone?');
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByText(SIGNED_IN)).toBeOnTheScreen();
+  });
+
   test('leads from a used link to a new one', async () => {
     apiStub.on('post', '/auth/token', buildErrorResponse(400, 'link_used'));
     await renderSignInRoutes('EmailLink');
@@ -194,6 +219,16 @@ describe('merge', () => {
     await signInWithFailingMerge();
 
     expect(useSessionStore.getState().account).toBeNull();
+  });
+
+  test("waits until the server has the phone's preferences", async () => {
+    apiStub.on('patch', '/preferences', NETWORK_FAILURE);
+    await renderSignInRoutes('EmailLink');
+
+    await pressButton('Sign in');
+
+    await screen.findByRole('heading', { name: 'Almost signed in' });
+    expect(apiStub.getRequests('post', '/auth/merge')).toEqual([]);
   });
 
   test('is retried on foreground, with a renewed token', async () => {

@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/toastStore';
-import { ApiError } from '@/services/api/ApiError';
 import { useApi } from '@/services/api/useApi';
 import { useServices } from '@/services/ServicesContext';
 import { type Account, saveSession } from '@/stores/sessionStore';
 
 import { NoticeSheet } from './NoticeSheet';
+import { isUnauthorized } from './requestErrors';
 
 interface SignOutSheetProps {
   account: Account;
@@ -24,7 +24,7 @@ export function SignOutSheet({ account, isOpen, onClose }: SignOutSheetProps) {
       const deviceId = account.nextDeviceId;
       await api.post('/auth/sign-out', { body: { newDeviceId: deviceId } }).catch((error) => {
         // An earlier attempt ended the session, and its response was lost.
-        if (!(error instanceof ApiError && error.status === 401)) throw error;
+        if (!isUnauthorized(error)) throw error;
       });
       await saveSession(secureStorage, { deviceId, account: null });
     },

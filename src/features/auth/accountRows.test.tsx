@@ -91,6 +91,40 @@ test('deletion erases what the phone stores', async () => {
   expect(useSessionStore.getState().account).toBeNull();
 });
 
+test('deletion erases the exported file', async () => {
+  apiStub.on('get', '/me/export', {} as never);
+  apiStub.on('delete', '/me', undefined);
+  const { services } = await renderSignInRoutes(null);
+  await pressButton(/Export my data/);
+  await waitFor(() => expect(services.fileExporter.files).toHaveLength(1));
+
+  await deleteData();
+
+  await screen.findByText('Your data was deleted');
+  expect(services.fileExporter.files).toEqual([]);
+});
+
+test('deletion erases the pictures of recent products', async () => {
+  apiStub.on('delete', '/me', undefined);
+  const { services } = await renderSignInRoutes(null);
+  await services.imageStore.retainImages(['http://127.0.0.1/dunk.png']);
+
+  await deleteData();
+
+  await screen.findByText('Your data was deleted');
+  expect(services.imageStore.getRetainedUrls()).toEqual([]);
+});
+
+test('deletion explains a session that has ended', async () => {
+  apiStub.on('delete', '/me', SESSION_ENDED);
+  apiStub.on('post', '/auth/refresh', SESSION_ENDED);
+  await renderSignInRoutes(null, { account: {} });
+
+  await deleteData();
+
+  expect(await screen.findByText(/If your account still exists/)).toBeOnTheScreen();
+});
+
 test('a failed deletion erases nothing', async () => {
   await renderSignInRoutes(null, { preferences: { size: '42' } });
   apiStub.setOffline(true);

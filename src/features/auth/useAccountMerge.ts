@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useFlushPreferences } from '@/features/preferences/useFlushPreferences';
-import { ApiError, hasErrorCode } from '@/services/api/ApiError';
+import { hasErrorCode } from '@/services/api/ApiError';
 import type { ApiClient } from '@/services/api/createApiClient';
 import { useApi } from '@/services/api/useApi';
 import { useServices } from '@/services/ServicesContext';
@@ -13,6 +13,7 @@ import {
   useSessionStore,
 } from '@/stores/sessionStore';
 
+import { isRefusal, isUnauthorized } from './requestErrors';
 import { useSignInStore } from './signInStore';
 
 const RETRY_INTERVAL_MS = 15_000;
@@ -26,9 +27,10 @@ async function requestMerge(api: ApiClient, deviceId: string, account: Account) 
     return await postMerge(account.accessToken);
   } catch (error) {
     // The access token expires while a merge waits for the network.
-    if (!(error instanceof ApiError && error.status === 401)) throw error;
+    if (!isUnauthorized(error)) throw error;
     const renewed = await api.post('/auth/refresh', {
       body: { refreshToken: account.refreshToken },
+      headers: {},
     });
     return postMerge(renewed.accessToken);
   }
@@ -60,8 +62,10 @@ export function useAccountMerge() {
     queryKey: ['accountMerge', account?.nextDeviceId],
     queryFn: account
       ? async () => {
-          // A failure here must not block the sign-in: preferences sync again after it.
-          await flushPreferences().catch(() => undefined);
+          // The merge reads the phone's preferences from the server. A refusal must not block it.
+          await flushPreferences().catch((failure) => {
+            if (!isRefusal(failure)) throw failure;
+          });
           await mergeAccount(api, secureStorage, account);
           return null;
         }

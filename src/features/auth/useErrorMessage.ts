@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getFailureKind, hasErrorCode } from '@/services/api/ApiError';
 
+import { isUnauthorized } from './requestErrors';
+
 const DESCRIBED_CODES = [
   'code_invalid',
   'code_attempts_exceeded',
@@ -16,6 +18,7 @@ export function useErrorMessage() {
   return (error: unknown): string => {
     const code = DESCRIBED_CODES.find((candidate) => hasErrorCode(error, candidate));
     if (code) return t(`errors.${code}`);
+    if (isUnauthorized(error)) return t('errors.sessionEnded');
     const kind = getFailureKind(error);
     return `${t(`common:failure.${kind}.title`)}. ${t(`common:failure.${kind}.message`)}`;
   };

@@ -9,7 +9,7 @@ import {
   updatePreferences,
   usePreferencesStore,
 } from '@/stores/preferencesStore';
-import { useSessionStore } from '@/stores/sessionStore';
+import { selectUserKey, useSessionStore } from '@/stores/sessionStore';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 
 import { hasForYouChoices } from './forYouChoices';
@@ -30,7 +30,13 @@ type ServerPreferences = ReturnType<typeof selectSyncedPreferences> & PhoneLocal
 type Field = keyof ServerPreferences;
 export type SyncMode = 'upload' | 'full';
 
-/** The server's last response: the base of the three-way merge. */
+/** A size means nothing without its system and chart, so these fields change together. */
+const SIZE_FIELDS: Field[] = ['size', 'sizeSystem', 'sizeGender'];
+
+/**
+ * The server's last response, without the fields of an unconfirmed upload: the base of the
+ * three-way merge. Until an account's first response, it is the anonymous user's.
+ */
 const useBaselineStore = createPersistedStore({
   name: 'preferencesBaseline',
   version: 1,
@@ -42,10 +48,7 @@ const validationErrorSchema = z.object({ errors: z.array(z.object({ field: z.str
 
 const enqueueTask = createSerialQueue();
 
-function getUserKey(): string {
-  const { account, deviceId } = useSessionStore.getState();
-  return account?.id ?? deviceId;
-}
+const getUserKey = () => selectUserKey(useSessionStore.getState());
 
 function filterFields<Values extends Partial<ServerPreferences>>(
   values: Values,
@@ -55,8 +58,15 @@ function filterFields<Values extends Partial<ServerPreferences>>(
   return Object.fromEntries(entries) as Partial<Values>;
 }
 
-function isEqual(left: unknown, right: unknown): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
+function addDependentFields(fields: Field[]): Field[] {
+  return fields.some((field) => SIZE_FIELDS.includes(field)) ? [...fields, ...SIZE_FIELDS] : fields;
+}
+
+function listChangedFields(values: Partial<ServerPreferences>, base: Record<string, unknown>) {
+  const fields = Object.keys(values) as Field[];
+  return addDependentFields(
+    fields.filter((field) => JSON.stringify(values[field]) !== JSON.stringify(base[field])),
+  );
 }
 
 /** A field that the server rejects, such as an unknown time zone, must not block the others. */
@@ -66,34 +76,36 @@ async function uploadChanges(api: ApiClient, body: Partial<ServerPreferences>) {
   } catch (error) {
     const validation = validationErrorSchema.safeParse(error instanceof ApiError && error.body);
     if (!validation.success) throw error;
-    const rejectedFields = validation.data.errors.map(({ field }) => field.split('.')[1]);
+    const rejectedFields = addDependentFields(
+      validation.data.errors.map(({ field }) => field.split('.')[1] as Field),
+    );
     return api.patch('/preferences', {
       body: filterFields(body, (field) => !rejectedFields.includes(field)),
     });
   }
 }
 
-/** An account that was set up on another phone keeps its preferences; a new one takes these. */
-async function getFirstAccountChanges(api: ApiClient, local: ServerPreferences) {
-  const { category, size, clothingSize } = await api.get('/preferences');
-  const isSetUp = Boolean(category ?? size ?? clothingSize);
-  return isSetUp ? { language: local.language, timeZone: local.timeZone } : local;
+/**
+ * Takes each value of `response` that the user did not change while the request was in flight, and
+ * returns whether any differed.
+ */
+function applyResponse(response: ServerPreferences, atRequest: ServerPreferences): boolean {
+  const current = selectSyncedPreferences(usePreferencesStore.getState());
+  const editedFields = listChangedFields(current, { ...atRequest });
+  const fields = listChangedFields(current, { ...response }).filter(
+    (field) => !editedFields.includes(field),
+  );
+  if (fields.length === 0) return false;
+  const { language: _language, timeZone: _timeZone, ...synced } = response;
+  updatePreferences(filterFields(synced, (field) => fields.includes(field)));
+  return true;
 }
 
-/** Takes each value of `response` that the user did not change while the request was in flight. */
-function applyResponse(response: ServerPreferences, atRequest: ServerPreferences): void {
-  const current = usePreferencesStore.getState();
-  const { language: _language, timeZone: _timeZone, ...synced } = response;
-  const changes = filterFields(synced, (field) => {
-    const value = current[field as keyof typeof synced];
-    return isEqual(value, atRequest[field]) && !isEqual(value, response[field]);
-  });
-  if (Object.keys(changes).length > 0) updatePreferences(changes);
-
-  const isSignedIn = useSessionStore.getState().account !== null;
-  if (isSignedIn && current.onboardingStatus === 'pending' && hasForYouChoices(response)) {
-    updatePreferences({ onboardingStatus: 'completed' });
-  }
+/** Onboarding would replace the preferences that a sign-in restored. */
+function endOnboarding(): void {
+  const preferences = usePreferencesStore.getState();
+  if (preferences.onboardingStatus !== 'pending') return;
+  updatePreferences({ onboardingStatus: hasForYouChoices(preferences) ? 'completed' : 'skipped' });
 }
 
 /**
@@ -103,22 +115,31 @@ function applyResponse(response: ServerPreferences, atRequest: ServerPreferences
 export function syncPreferences(api: ApiClient, locale: PhoneLocale, mode: SyncMode) {
   return enqueueTask(async () => {
     const userKey = getUserKey();
+    const isSignedIn = useSessionStore.getState().account !== null;
     const local = { ...selectSyncedPreferences(usePreferencesStore.getState()), ...locale };
     const baseline = useBaselineStore.getState();
-    const hasBaseline = baseline.userKey === userKey;
-    let changes = filterFields(local, (field) => !isEqual(local[field], baseline.values[field]));
-    if (mode === 'upload' && hasBaseline && Object.keys(changes).length === 0)
+    const isFirstSync = baseline.userKey !== userKey;
+    const changedFields = baseline.userKey ? listChangedFields(local, baseline.values) : [];
+    if (mode === 'upload' && !isFirstSync && changedFields.length === 0) {
       return { hasCountryChanged: false };
+    }
 
+    // If the response is lost, the server's values of these fields are unknown.
+    useBaselineStore.setState({
+      values: filterFields(baseline.values, (field) => !changedFields.includes(field)),
+    });
     // Only this phone writes an anonymous user's preferences, so all of its values stand.
-    if (useSessionStore.getState().account === null) changes = local;
-    else if (!hasBaseline) changes = await getFirstAccountChanges(api, local);
+    const changes = filterFields(local, (field) => !isSignedIn || changedFields.includes(field));
+    const response = await uploadChanges(api, { ...changes, ...locale });
     if (getUserKey() !== userKey) return { hasCountryChanged: false };
 
-    const response = await uploadChanges(api, changes);
-    if (getUserKey() !== userKey) return { hasCountryChanged: false };
+    const hasNewValues = applyResponse(response, local);
+    if (isSignedIn && isFirstSync && hasNewValues) endOnboarding();
+    // Stored last: with a newer baseline, the phone's old values would pass for changes.
     useBaselineStore.setState({ userKey, values: response });
-    applyResponse(response, local);
-    return { hasCountryChanged: hasBaseline && response.country !== baseline.values.country };
+    const hasCountryChanged = isFirstSync
+      ? changedFields.includes('country')
+      : response.country !== baseline.values.country;
+    return { hasCountryChanged };
   });
 }

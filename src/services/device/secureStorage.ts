@@ -1,4 +1,4 @@
-import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import type { SecureStorage } from '../types';
 
@@ -8,5 +8,4 @@ const options = { keychainAccessible: AFTER_FIRST_UNLOCK };
 export const secureStorage: SecureStorage = {
   getItem: (key) => getItemAsync(key, options),
   setItem: (key, value) => setItemAsync(key, value, options),
-  removeItem: (key) => deleteItemAsync(key, options),
 };

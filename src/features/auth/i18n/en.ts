@@ -53,6 +53,7 @@ export const en = {
     link_expired: 'That code has expired. Resend the e-mail to get a new one.',
     link_used: 'That code was already used. Resend the e-mail to get a new one.',
     rate_limited: 'Too many attempts. Wait a while and try again.',
+    sessionEnded: 'You were signed out. If your account still exists, sign in again to delete it.',
     provider: "We couldn't sign you in. Try again, or choose another way.",
   },
   card: {

@@ -57,6 +57,7 @@ export const es: Translation<typeof en> = {
     link_expired: 'El código ha caducado. Reenvía el correo para recibir otro.',
     link_used: 'El código ya se ha usado. Reenvía el correo para recibir otro.',
     rate_limited: 'Demasiados intentos. Espera un rato y vuelve a probar.',
+    sessionEnded: 'Se ha cerrado tu sesión. Si tu cuenta aún existe, inicia sesión para borrarla.',
     provider: 'No hemos podido iniciar tu sesión. Vuelve a intentarlo o elige otra opción.',
   },
   card: {
