@@ -124,7 +124,8 @@ def _list_title_queries(words: Sequence[SearchWord]) -> Iterator[str]:
     required_words = [word for word in words if word.whole_word_operand or not word.text.isalpha()]
     if len(required_words) < MIN_TITLE_MATCH_COUNT:
         return
-    yield from build_text_queries(required_words)
+    if len(required_words) < len(words):
+        yield from build_text_queries(required_words)
     subsets = [
         required_words[:index] + required_words[index + 1 :]
         for index, word in enumerate(required_words)

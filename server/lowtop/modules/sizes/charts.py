@@ -19,7 +19,7 @@ from lowtop.modules.sizes.values import ONE_SIZE, get_sort_key, parse_letter_siz
 CLOTHING_CHART_ID = "clothing"
 
 # Brands that use another brand's chart unless they have their own.
-_BRAND_ALIASES = {"jordan": "nike", "air-jordan": "nike"}
+_BRAND_ALIASES = {"jordan": "nike", "air-jordan": "nike", "jordan-brand": "nike"}
 # Further words by which a model's name identifies the product line of a chart.
 _LINE_ALIASES = {"chuck-taylor": ("chuck", "chucks", "all-star", "ctas")}
 

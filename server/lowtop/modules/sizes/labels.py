@@ -25,6 +25,8 @@ _KIDS_SUFFIX_BY_WORD = {
 _LENGTH_WORDS = frozenset(["CM", "JP", "JPN"])
 _KNOWN_WORDS = {*SYSTEM_BY_WORD, *_GENDER_BY_WORD, *_KIDS_SUFFIX_BY_WORD, *_LENGTH_WORDS}
 _TOKEN = re.compile(rf"(?P<number>{NUMBER_PATTERN})|(?P<word>[^\W\d_]+)|(?P<separator>[^\s.:])")
+# The apostrophe of `MEN'S`, and the age group of `BIG KID`.
+_REDUNDANT_TEXT = re.compile(r"['’](?=S\b)|\b(BIG|LITTLE) (?=KID)")
 _SEPARATORS = frozenset("/-|(),;=·")
 
 
@@ -42,7 +44,7 @@ class Measurement:
 def parse_measurements(text: str) -> list[Measurement]:
     """Parse normalised `text`. The result is empty unless every word and symbol is understood."""
     segments: list[list[str]] = [[]]
-    for match in _TOKEN.finditer(re.sub(r"['’]S\b", "S", text)):
+    for match in _TOKEN.finditer(_REDUNDANT_TEXT.sub("", text)):
         token = match[0]
         if token in _SEPARATORS:
             if _has_number(segments[-1]):

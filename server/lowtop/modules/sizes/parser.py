@@ -33,6 +33,11 @@ _WAIST_SIZES = (
     re.compile(rf"{_WAIST} ?X ?([23][0-9])"),
 )
 _WIDE_OR_WOMENS = re.compile(r"((?:US )?[0-9]{1,2}(?:[.,]5)?) ?W")
+# The standard width is D for men and B for women. Another width is another shoe.
+_STANDARD_WIDTH_BY_GENDER = {
+    gender: re.compile(rf"(?<=[0-9]) ?({letter}( ?\(M\))?|MEDIUM|STANDARD)(?=( US)?$)")
+    for gender, letter in [(Gender.MEN, "D"), (Gender.WOMEN, "B")]
+}
 # Italian, French and German clothing numbers differ from each other, unlike their shoe sizes.
 _NATIONAL_SYSTEMS = frozenset(["IT", "FR", "DE", "ES"])
 
@@ -70,8 +75,11 @@ def resolve_feed_size(
     elif chart.gender == Gender.MEN and (match := _WIDE_OR_WOMENS.fullmatch(text)):
         raise AmbiguousSizeError(label, [f"women's {match[1]}", f"{match[1]} wide"])
     else:
+        standard_width = _STANDARD_WIDTH_BY_GENDER.get(chart.gender)
+        size_text = standard_width.sub("", text) if standard_width else text
         # A trailing hyphen is the German notation for a half size: `8-` is 8.5.
-        measurements = parse_measurements(re.sub(r"(?<![0-9.,/])([0-9]{1,2})-$", r"\1.5", text))
+        size_text = re.sub(r"(?<![0-9.,/])([0-9]{1,2})-$", r"\1.5", size_text)
+        measurements = parse_measurements(size_text)
         size_key = resolve_measurements(charts, chart, measurements, default_system, label)
     if size_key is None and len(text) > MAX_KEY_LENGTH:
         raise InvalidSizeError(f"Size {label!r} is longer than {MAX_KEY_LENGTH} characters")

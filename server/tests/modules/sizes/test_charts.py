@@ -11,6 +11,7 @@ EU, US, UK = SizeSystem.EU, SizeSystem.US, SizeSystem.UK
     [
         ("NIKE", "Dunk Low", Gender.WOMEN, "nike:women"),
         ("Jordan", "Air Jordan 4", Gender.KIDS, "nike:kids"),
+        ("Jordan Brand", "Air Jordan 4", Gender.MEN, "nike:men"),
         ("adidas Originals", "Samba", Gender.MEN, "adidas:men"),
         ("Converse", "Chuck 70 Hi", Gender.MEN, "converse-chuck-taylor:men"),
         ("Converse", "One Star Pro", Gender.MEN, "converse:men"),
