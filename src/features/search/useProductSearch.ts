@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
+import type { ResponseBody } from '@/services/api/operationTypes';
 import { cursorPaging, listPageItems } from '@/services/api/paging';
 import type { Schemas } from '@/services/api/types';
 import { useApi } from '@/services/api/useApi';
@@ -31,6 +32,6 @@ export function useProductSearch(query: string, filters: SearchFilters = {}) {
   });
 }
 
-function listProducts(data: { pages: { items: Schemas['PricedProduct'][] }[] }) {
+function listProducts(data: { pages: ResponseBody<'get', '/products'>[] }) {
   return listPageItems(data, (product) => product.id);
 }
