@@ -24,7 +24,8 @@ class Listing(NamedTuple):
     brand: str
     model: str
     colourway: str
-    style_codes: list[str]
+    # Separated by newlines, since COPY adapts a list much slower than text.
+    style_codes: str
     is_verified: bool
     gender: str | None
     category: str
@@ -93,7 +94,7 @@ def parse_listing(
         brand=brand,
         model=name.model or title[: limits.MAX_NAME_LENGTH],
         colourway=name.colourway,
-        style_codes=list(codes),
+        style_codes="\n".join(codes),
         is_verified=is_verified,
         gender=parsed_gender.value if parsed_gender else None,
         category=parsed_category.value,

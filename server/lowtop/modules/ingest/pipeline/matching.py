@@ -69,7 +69,7 @@ _SELECT_EVIDENCE = """
         pending.*, listing.brand, listing.model, listing.colourway, listing.is_verified,
         listing.gender, listing.category, listing.image_url, link.product_id AS linked_product_id,
         CASE WHEN shared_codes.brand IS NULL OR listing.is_verified
-            THEN listing.style_codes ELSE '{}' END AS style_codes
+            THEN string_to_array(listing.style_codes, chr(10)) ELSE '{}' END AS style_codes
     FROM pending
     JOIN staged_listings AS listing USING (listing_key)
     LEFT JOIN shared_codes USING (brand, style_codes)

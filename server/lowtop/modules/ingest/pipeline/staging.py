@@ -13,7 +13,7 @@ CHUNK_ROW_COUNT = 10_000
 _TABLE_COLUMNS = {
     # The feed as parsed: `Listing`, `ParsedRow` and `ParsedIssue`.
     "staged_listings": """
-        listing_key bigint, title text, brand text, model text, colourway text, style_codes text[],
+        listing_key bigint, title text, brand text, model text, colourway text, style_codes text,
         is_verified boolean, gender text, category text, image_url text
     """,
     "staged_rows": """
