@@ -8,6 +8,7 @@ export function createFakeLocalNotifications(config: PreviewConfig) {
   const scheduled = new Map<string, LocalNotification>();
   const presented: LocalNotification[] = [];
   const channelNames: Record<string, string> = {};
+  const blockedChannelIds = new Set<string>();
 
   return {
     ...createFakePermission(
@@ -18,6 +19,7 @@ export function createFakeLocalNotifications(config: PreviewConfig) {
     async setChannel({ id, name }: { id: string; name: string }) {
       channelNames[id] = name;
     },
+    isChannelBlocked: async (id: string) => blockedChannelIds.has(id),
     async schedule(notification: LocalNotification) {
       if (notification.fireAt) scheduled.set(notification.id, notification);
       else presented.push(notification);
@@ -30,5 +32,7 @@ export function createFakeLocalNotifications(config: PreviewConfig) {
     /** Notifications that were shown at once. */
     presented,
     channelNames,
+    /** Add an id to act as the user who turns off one Android channel. */
+    blockedChannelIds,
   };
 }

@@ -27,7 +27,7 @@ describeVariants(() => {
       preferences: { dailyOffersNotif: true },
       notificationPermission: 'denied',
     });
-    await page.getByText(t('scheduling:setting.blocked')).scrollIntoViewIfNeeded();
+    await page.getByText(t('scheduling:setting.keepOff')).scrollIntoViewIfNeeded();
     await capture('notification-blocked');
   });
 });

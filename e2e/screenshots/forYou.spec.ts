@@ -34,7 +34,7 @@ describeVariants(() => {
     await app.open('for-you', { notificationPromptResult: 'denied' });
     await page.getByRole('button', { name: t('recommendations:pass'), exact: true }).click();
     await page.getByRole('button', { name: t('scheduling:offer.accept') }).click();
-    await expect(page.getByText(t('scheduling:setting.blocked'))).toBeVisible();
+    await expect(page.getByText(t('scheduling:setting.blocked.permission'))).toBeVisible();
     await capture('finished-no-likes-refused');
   });
 

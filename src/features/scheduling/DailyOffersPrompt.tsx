@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { SettingsRow } from '@/components/SettingsRow';
 import { spacing } from '@/theme/tokens';
 
+import { ActionPair } from './ActionPair';
 import { DailyOffersRow } from './DailyOffersRow';
 import { useScheduleStore } from './scheduleStore';
 import { useDailyOffersSetting } from './useDailyOffersSetting';
@@ -42,26 +42,15 @@ export function DailyOffersPrompt({ stackDate }: { stackDate: string }) {
     <Card padding={spacing.xs}>
       <SettingsRow icon="time-outline" title={t('offer.title')} description={t('offer.message')} />
       <View style={styles.actions}>
-        <Button
-          label={t('offer.decline')}
-          variant="secondary"
-          size="small"
-          onPress={decline}
-          style={styles.action}
+        <ActionPair
+          secondary={{ label: t('offer.decline'), onPress: decline }}
+          primary={{ label: t('offer.accept'), onPress: accept }}
         />
-        <Button label={t('offer.accept')} size="small" onPress={accept} style={styles.action} />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    padding: spacing.md,
-    paddingTop: spacing.xs,
-  },
-  action: { flexGrow: 1, flexBasis: 110 },
+  actions: { padding: spacing.md, paddingTop: spacing.xs },
 });

@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { SettingsRow } from '@/components/SettingsRow';
 import { Toggle } from '@/components/Toggle';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme/tokens';
 
+import { ActionPair } from './ActionPair';
 import { useDailyOffersSetting } from './useDailyOffersSetting';
 
 /** The toggle of the 20:00 notification with its state, for a `RowGroup` or a card. */
 export function DailyOffersRow({ hasTestAction = false }: { hasTestAction?: boolean }) {
   const { t } = useTranslation(['scheduling', 'common']);
   const { system } = useServices();
-  const { isOn, isBlocked, description, setOn, sendTest } = useDailyOffersSetting();
+  const { isOn, blockReason, description, setOn, sendTest } = useDailyOffersSetting();
 
   return (
     <>
@@ -25,14 +25,17 @@ export function DailyOffersRow({ hasTestAction = false }: { hasTestAction?: bool
         description={description}
         trailing={<Toggle label={t('setting.title')} value={isOn} onChange={setOn} />}
       />
-      {isBlocked && (
+      {blockReason && (
         <View style={styles.blocked}>
-          <Banner tone="warning" icon="notifications-off-outline" message={t('setting.blocked')} />
-          <Button
-            label={t('common:openSettings')}
-            variant="secondary"
-            size="small"
-            onPress={system.openSettings}
+          <Banner
+            tone="warning"
+            icon="notifications-off-outline"
+            message={t(`setting.blocked.${blockReason}`)}
+          />
+          <ActionPair
+            secondary={{ label: t('setting.keepOff'), onPress: () => setOn(false) }}
+            primary={{ label: t('common:openSettings'), onPress: system.openSettings }}
+            primaryVariant="inverse"
           />
         </View>
       )}

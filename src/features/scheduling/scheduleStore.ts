@@ -9,6 +9,8 @@ const scheduleSchema = z.object({
   releaseReminders: z.array(
     z.object({ productId: z.string(), productName: z.string(), releaseDate: z.string() }),
   ),
+  /** False on a phone that has never shown the system prompt. */
+  isPermissionRequested: z.boolean(),
   /** The stack at whose end the 20:00 notification was offered. */
   promptDate: z.string().nullable(),
   promptAnswer: z.enum(['accepted', 'declined']).nullable(),
@@ -18,5 +20,11 @@ export const useScheduleStore = createPersistedStore<z.infer<typeof scheduleSche
   name: 'notificationSchedule',
   version: 1,
   schema: scheduleSchema,
-  initialState: { triggers: [], releaseReminders: [], promptDate: null, promptAnswer: null },
+  initialState: {
+    triggers: [],
+    releaseReminders: [],
+    isPermissionRequested: false,
+    promptDate: null,
+    promptAnswer: null,
+  },
 });

@@ -5,6 +5,7 @@ import { useServices } from '@/services/ServicesContext';
 import type { PermissionState } from '@/services/types';
 
 import { setChannels } from './channels';
+import { useScheduleStore } from './scheduleStore';
 
 const QUERY_KEY = ['notificationPermission'];
 
@@ -23,6 +24,7 @@ export function useNotificationPermission() {
     // Android 13 shows its prompt only once a channel exists.
     await setChannels(localNotifications, t);
     const result = await localNotifications.requestPermission();
+    useScheduleStore.setState({ isPermissionRequested: true });
     queryClient.setQueryData(QUERY_KEY, result);
     return result;
   }

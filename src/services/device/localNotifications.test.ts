@@ -4,6 +4,8 @@ import { createLocalNotifications } from './localNotifications';
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  AndroidImportance: { NONE: 2 },
+  getNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -24,6 +26,25 @@ it.each([
   );
 
   expect(await createLocalNotifications().getPermission()).toBe(expectedState);
+});
+
+it("reads Android's granted permission with disabled notifications as denied", async () => {
+  const response = { status: 'denied', granted: true, canAskAgain: true };
+  mocks.getPermissionsAsync.mockResolvedValue(
+    response as Notifications.NotificationPermissionsStatus,
+  );
+
+  expect(await createLocalNotifications().getPermission()).toBe('denied');
+});
+
+it.each([
+  [{ importance: 2 }, true],
+  [{ importance: 5 }, false],
+  [null, false],
+])('reads the channel %j as isBlocked=%s', async (channel, expectedValue) => {
+  mocks.getNotificationChannelAsync.mockResolvedValue(channel as Notifications.NotificationChannel);
+
+  expect(await createLocalNotifications().isChannelBlocked('daily-offers')).toBe(expectedValue);
 });
 
 it('schedules a dated trigger on the channel, which the phone fires with the app closed', async () => {

@@ -36,6 +36,11 @@ export function createLocalNotifications(): LocalNotifications {
       await Notifications.setNotificationChannelAsync(id, { name, importance });
     },
 
+    async isChannelBlocked(id) {
+      const channel = await Notifications.getNotificationChannelAsync(id);
+      return channel?.importance === Notifications.AndroidImportance.NONE;
+    },
+
     async schedule({ id, title, body, url, channelId, fireAt }) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,

@@ -13,7 +13,11 @@ export const en = {
     title: '20:00 offers notification',
     off: "One a day, when you haven't finished your stack",
     needsChoices: 'Starts once you have made your For you choices',
-    blocked: 'Notifications are off for Lowtop on this phone.',
+    blocked: {
+      permission: 'Notifications are off for Lowtop on this phone.',
+      channel: "“Daily offers” is off in this phone's notification settings.",
+    },
+    keepOff: 'Keep it off',
     nextToday: 'Next: today at {{time}}',
     nextTomorrow: 'Next: tomorrow at {{time}}',
     nextLater: 'Next: {{date}} at {{time}}',
