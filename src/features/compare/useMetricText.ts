@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Selection } from '@/features/product/selection';
 import { useFormat } from '@/i18n/useFormat';
+import { useShopLabel } from '@/i18n/useShopLabel';
 
 import type { Column, Metric } from './comparison';
 
@@ -16,9 +17,12 @@ export interface MetricText {
 export function useMetricText() {
   const { t } = useTranslation(['compare', 'common']);
   const { formatMoney, formatOfferPrice } = useFormat();
+  const getShopLabel = useShopLabel();
 
   const describePrice = ({ product, bestListing, sizeLabel }: Selection): MetricText => {
-    const detail = [sizeLabel, bestListing?.shop.name].filter(Boolean).join(' · ');
+    const detail = [sizeLabel, bestListing && getShopLabel(bestListing)]
+      .filter(Boolean)
+      .join(' · ');
     if (bestListing) return { value: formatOfferPrice(bestListing), detail };
     const value = t(product.offers.length > 0 ? 'common:soldOut' : 'common:noOffers');
     return { value, detail, isMissing: true };

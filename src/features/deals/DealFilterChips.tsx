@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { HorizontalScroll } from '@/components/HorizontalScroll';
+import { spacing } from '@/theme/tokens';
 
 import type { DealFilters } from './useDeals';
 
@@ -15,7 +17,7 @@ interface DealFilterChipsProps {
 export function DealFilterChips({ filters, onChange }: DealFilterChipsProps) {
   const { t } = useTranslation(['deals', 'common']);
   return (
-    <View style={styles.chips}>
+    <HorizontalScroll>
       <View role="radiogroup" aria-label={t('filters.category')} style={styles.categories}>
         {CATEGORIES.map((category) => (
           <Chip
@@ -34,11 +36,10 @@ export function DealFilterChips({ filters, onChange }: DealFilterChipsProps) {
         isSelected={filters.isMySizeOnly}
         onPress={() => onChange({ isMySizeOnly: !filters.isMySizeOnly })}
       />
-    </View>
+    </HorizontalScroll>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 6 },
-  categories: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
+  categories: { flexDirection: 'row', gap: spacing.sm },
 });

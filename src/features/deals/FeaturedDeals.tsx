@@ -24,9 +24,6 @@ function selectFeaturedDeals(deals: Deal[]): Deal[] {
 export function FeaturedDeals({ hasSize }: { hasSize: boolean }) {
   const styles = useStyles();
   const query = useDeals({ category: null, isMySizeOnly: hasSize });
-  const [scrolledIndex, setScrolledIndex] = useState(0);
-  const cardWidth = useWindowDimensions().width - 2 * spacing.gutter;
-  const interval = cardWidth + spacing.sm;
   const deals = selectFeaturedDeals(query.data?.pages[0]?.items ?? []);
 
   if (query.isPending) {
@@ -37,7 +34,16 @@ export function FeaturedDeals({ hasSize }: { hasSize: boolean }) {
       </SkeletonGroup>
     );
   }
-  if (deals.length === 0) return null;
+  // The key returns a carousel of other deals to its first card.
+  const key = deals.map((deal) => deal.offerId).join();
+  return deals.length > 0 && <Carousel key={key} deals={deals} />;
+}
+
+function Carousel({ deals }: { deals: Deal[] }) {
+  const styles = useStyles();
+  const [scrolledIndex, setScrolledIndex] = useState(0);
+  const cardWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const interval = cardWidth + spacing.sm;
 
   return (
     <View>

@@ -22,7 +22,7 @@ beforeEach(() => apiStub.on('get', '/deals', buildDealPage()));
 
 test('a row reads its product, both prices, the fall and the shop', async () => {
   expect(await renderDealRow({})).toHaveAccessibleName(
-    'Nike Dunk Low White Black, €89.95, was €150.00, down 40%. Kerbside, EU 42',
+    'Nike Dunk Low White Black, €89.95, was €150.00, −40%. Kerbside, EU 42',
   );
 });
 

@@ -2,30 +2,31 @@ import { useTranslation } from 'react-i18next';
 
 import { formatSize } from '@/features/sizes/formatSize';
 import { useFormat } from '@/i18n/useFormat';
+import { useShopLabel } from '@/i18n/useShopLabel';
 import { useOpenProduct } from '@/navigation/useOpenProduct';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { getProductName } from '@/utils/getProductName';
 
+import { formatDrop } from './formatDrop';
 import type { Deal } from './useDeals';
 
 /** The texts of a deal, and the function that opens its product in the size that has the price. */
 export function useDealPresentation(deal: Deal) {
   const { t } = useTranslation('deals');
   const { formatMoney } = useFormat();
+  const getShopLabel = useShopLabel();
   const openProduct = useOpenProduct();
   const sizeSystem = usePreferencesStore((preferences) => preferences.sizeSystem);
 
   const isApproximate = deal.currency !== deal.shopCurrency;
   const price = formatMoney(deal.newPriceCents, deal.currency, { isApproximate });
   const oldPrice = formatMoney(deal.oldPriceCents, deal.currency);
-  const percentage = deal.dropPct < 1 ? '<1' : String(Math.round(deal.dropPct));
+  const drop = formatDrop(t, deal.dropPct);
   const size =
     deal.isInRequestedSize || deal.sizeCount === 1
       ? formatSize(deal.size, sizeSystem)
       : t('sizeCount', { count: deal.sizeCount });
-  const shop = isApproximate
-    ? `${deal.shop.name} · ${formatMoney(deal.shopPriceCents, deal.shopCurrency)}`
-    : deal.shop.name;
+  const shop = getShopLabel(deal);
   const name = `${deal.product.brand} ${getProductName(deal.product)}`;
 
   return {
@@ -33,8 +34,8 @@ export function useDealPresentation(deal: Deal) {
     oldPrice,
     shop,
     size,
-    drop: deal.dropPct < 1 ? t('smallDrop') : t('drop', { percentage }),
-    accessibilityLabel: t('dealLabel', { name, price, oldPrice, percentage, shop, size }),
+    drop,
+    accessibilityLabel: t('dealLabel', { name, price, oldPrice, drop, shop, size }),
     openDeal: () => openProduct(deal.product, deal.size.key),
   };
 }

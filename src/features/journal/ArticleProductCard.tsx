@@ -5,6 +5,7 @@ import { ProductRow } from '@/components/ProductRow';
 import { Text } from '@/components/Text';
 import { formatSize } from '@/features/sizes/formatSize';
 import { useFormat } from '@/i18n/useFormat';
+import { useShopLabel } from '@/i18n/useShopLabel';
 import { useOpenProduct } from '@/navigation/useOpenProduct';
 import type { Schemas } from '@/services/api/types';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -12,23 +13,20 @@ import { spacing } from '@/theme/tokens';
 
 export function ArticleProductCard({ product }: { product: Schemas['PricedProduct'] }) {
   const { t } = useTranslation(['journal', 'common']);
-  const { formatMoney, formatOfferPrice } = useFormat();
+  const { formatOfferPrice } = useFormat();
+  const getShopLabel = useShopLabel();
   const openProduct = useOpenProduct();
   const sizeSystem = usePreferencesStore((preferences) => preferences.sizeSystem);
   const { bestOffer: offer, isSizeApplied } = product;
 
-  const getDetail = () => {
-    if (!offer) return isSizeApplied ? t('product.noOffersInSize') : t('common:noOffers');
-    if (offer.currency === offer.shopCurrency) return offer.shop.name;
-    return `${offer.shop.name} · ${formatMoney(offer.shopPriceCents, offer.shopCurrency)}`;
-  };
+  const noOfferText = t(isSizeApplied ? 'product.noOffersInSize' : 'common:noOffers');
 
   return (
     <Card padding={spacing.sm} onPress={() => openProduct(product)} testID="article-product">
       <ProductRow
         product={product}
         size={offer && isSizeApplied ? formatSize(offer.size, sizeSystem) : undefined}
-        detail={getDetail()}
+        detail={offer ? getShopLabel(offer) : noOfferText}
         prices={
           offer && (
             <>

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
@@ -19,12 +19,14 @@ import { SwipeCard } from './SwipeCard';
 const ACTION_SIZE = 56;
 const EDGE_OFFSET = 8;
 const PREFETCH_COUNT = 4;
+const DOUBLE_TAP_INTERVAL_MS = 700;
 
 /** Mounts three cards at most, however long the stack is. Renders nothing once it is finished. */
 export function CardDeck({ cards }: { cards: FeedCard[] }) {
   const { t } = useTranslation('recommendations');
   const styles = useStyles();
-  const { haptics } = useServices();
+  const { clock, haptics } = useServices();
+  const shopOpenTimeRef = useRef(0);
   const openShop = useOpenShop();
   const [topCard, ...laterCards] = cards.filter((card) => !isAnswered(card));
   const [nextCard] = laterCards;
@@ -39,7 +41,10 @@ export function CardDeck({ cards }: { cards: FeedCard[] }) {
   };
   const openTopShop = () => {
     const { id, bestOffer, isSizeApplied } = topCard.product;
-    if (!bestOffer) return;
+    const nowMs = clock.now().getTime();
+    // The second tap of a double tap would answer the next card, which the user has not seen.
+    if (!bestOffer || Math.abs(nowMs - shopOpenTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    shopOpenTimeRef.current = nowMs;
     setReaction(topCard.id, 'opened');
     openShop({
       url: bestOffer.affiliateUrl,

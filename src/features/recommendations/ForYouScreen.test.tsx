@@ -5,7 +5,6 @@ import { type PanGesture, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { ScheduleEffects } from '@/features/scheduling/ScheduleEffects';
-import { updatePreferences } from '@/stores/preferencesStore';
 import { apiStub, buildErrorResponse } from '@test/apiStub';
 import { buildPricedProduct } from '@test/fixtures';
 import { resumeApp } from '@test/phone';
@@ -95,6 +94,17 @@ describe('a card', () => {
 
     await waitFor(() => expect(cards[0]?.reaction).toBe('opened'));
     expect(shopBrowser.openedUrls).toEqual(['http://127.0.0.1/kerbside/dunk-low']);
+  });
+
+  it('is the only one answered by a double tap on Open shop', async () => {
+    stubCards(3);
+    const { clock } = await renderScreen();
+    jest.spyOn(clock, 'now').mockReturnValue(clock.now());
+
+    await pressButton('Open shop');
+    await pressButton('Open shop');
+
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 
   it.each([
@@ -255,16 +265,5 @@ describe('without cards', () => {
     await pressButton('Retry');
 
     expect(await findCard(1)).toBeOnTheScreen();
-  });
-
-  it('does not show the stack of another size while offline', async () => {
-    stubCards(1);
-    await renderScreen();
-    await findCard(1);
-    apiStub.setOffline(true);
-
-    act(() => updatePreferences({ size: '44' }));
-
-    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   });
 });

@@ -5,8 +5,10 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { ProductImage } from '@/components/ProductImage';
 import { Text } from '@/components/Text';
+import { formatDrop } from '@/features/deals/formatDrop';
 import { formatSize } from '@/features/sizes/formatSize';
 import { useFormat } from '@/i18n/useFormat';
+import { useShopLabel } from '@/i18n/useShopLabel';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
@@ -46,9 +48,10 @@ export function OfferCard({ card }: { card: FeedCard }) {
 
 function EventBadge({ card: { priceDrop, reason } }: { card: FeedCard }) {
   const { t } = useTranslation('recommendations');
+  const { t: translateDeals } = useTranslation('deals');
   if (priceDrop) {
-    const percent = Math.max(1, Math.round(priceDrop.dropPct));
-    const label = t(priceDrop.isToday ? 'badge.dropToday' : 'badge.drop', { percent });
+    const drop = formatDrop(translateDeals, priceDrop.dropPct);
+    const label = priceDrop.isToday ? t('badge.dropToday', { drop }) : drop;
     return <Badge tone="success" label={label} style={styles.badge} />;
   }
   if (reason !== 'release' && reason !== 'restock') return null;
@@ -64,6 +67,7 @@ function EventBadge({ card: { priceDrop, reason } }: { card: FeedCard }) {
 function PriceLine({ card: { product, priceDrop } }: { card: FeedCard }) {
   const { t } = useTranslation(['recommendations', 'common']);
   const { formatMoney, formatOfferPrice } = useFormat();
+  const getShopLabel = useShopLabel();
   const sizeSystem = usePreferencesStore((preferences) => preferences.sizeSystem);
   const { width, fontScale } = useWindowDimensions();
   const offer = product.bestOffer;
@@ -71,6 +75,9 @@ function PriceLine({ card: { product, priceDrop } }: { card: FeedCard }) {
 
   const oldPrice = priceDrop && formatMoney(priceDrop.oldPriceCents, offer.currency);
   const stock = t(`stock.${offer.isPreorder ? 'preorder' : offer.status}`);
+  // A converted price is wider, and so is its shop, which then carries the shop's own price.
+  const isShopBelow =
+    offer.currency !== offer.shopCurrency || width / fontScale < MIN_SINGLE_ROW_WIDTH;
   return (
     <View style={styles.priceLine}>
       <View style={styles.prices}>
@@ -86,11 +93,9 @@ function PriceLine({ card: { product, priceDrop } }: { card: FeedCard }) {
           </Text>
         )}
       </View>
-      <View style={width / fontScale < MIN_SINGLE_ROW_WIDTH ? styles.shopRow : styles.shop}>
+      <View style={isShopBelow ? styles.shopRow : styles.shop}>
         <Text variant="bodyStrong" align="right" numberOfLines={1}>
-          {offer.shop.name}
-          {offer.currency !== offer.shopCurrency &&
-            ` · ${formatMoney(offer.shopPriceCents, offer.shopCurrency)}`}
+          {getShopLabel(offer)}
         </Text>
         <Text variant="caption" color="textSecondary" align="right">
           {formatSize(offer.size, sizeSystem)} · {stock}
@@ -128,5 +133,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  shop: { flexGrow: 1, flexShrink: 1 },
+  shop: { flexGrow: 1, flexBasis: 100 },
 });

@@ -27,11 +27,19 @@ export function uploadReactions(api: ApiClient): Promise<void> {
   return enqueueTask(() => uploadPendingReactions(api));
 }
 
-/** Uploads the answers first, because they shape the stack that the server may now build. */
-export function downloadStack(api: ApiClient, clock: Clock, scope: string): Promise<void> {
+/**
+ * Uploads the answers first, because they shape the stack that the server may now build. An aborted
+ * download stores nothing, so it cannot replace the stack of the current scope.
+ */
+export function downloadStack(
+  api: ApiClient,
+  clock: Clock,
+  scope: string,
+  signal: AbortSignal,
+): Promise<void> {
   return enqueueTask(async () => {
     await uploadPendingReactions(api);
-    const { date, items } = await api.get('/recommendations');
+    const { date, items } = await api.get('/recommendations', { signal });
     saveStack({ scope, date, cards: items, fetchedAt: clock.now().getTime() });
   });
 }

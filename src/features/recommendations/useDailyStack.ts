@@ -6,10 +6,10 @@ import { useApi } from '@/services/api/useApi';
 import { useServices } from '@/services/ServicesContext';
 import { usePreferencesStore, usePriceParameters } from '@/stores/preferencesStore';
 import { useUserKey } from '@/stores/sessionStore';
+import { useLocalDate } from '@/utils/useLocalDate';
 
 import { isAnswered, useStackStore } from './stackStore';
 import { downloadStack } from './syncStack';
-import { useLocalDate } from './useLocalDate';
 
 /** Everything that a stack depends on. A stored stack of another scope is not shown. */
 function useStackScope(): string {
@@ -27,9 +27,9 @@ function useStackDownload(scope: string, isEnabled: boolean) {
 
   return useQuery({
     queryKey: ['dailyStack', scope],
-    queryFn: async () => {
+    queryFn: async ({ signal }) => {
       await flushPreferences();
-      await downloadStack(api, clock, scope);
+      await downloadStack(api, clock, scope, signal);
       return null;
     },
     enabled: isEnabled && hasChoices,

@@ -11,19 +11,19 @@ import { StackHeader } from '@/components/StackHeader';
 import { StaleDataBanner } from '@/components/StaleDataBanner';
 import { listPageItems } from '@/services/api/paging';
 import { spacing } from '@/theme/tokens';
+import { useLocalDate } from '@/utils/useLocalDate';
 
 import { buildCalendarEntries } from './calendar';
 import { ReleaseCard } from './ReleaseCard';
 import { ReleaseDateHeader } from './ReleaseDateHeader';
 import { useReleases } from './useReleases';
-import { useToday } from './useToday';
 
 export function ReleasesScreen() {
   const { t } = useTranslation('releases');
   const navigation = useNavigation();
   const query = useReleases();
   const releases = listPageItems(query.data, (release) => release.product.id);
-  const entries = buildCalendarEntries(releases, useToday());
+  const entries = buildCalendarEntries(releases, useLocalDate());
 
   return (
     <Screen header={<StackHeader title={t('title')} />}>

@@ -9,7 +9,7 @@ export const en = {
   smallDrop: '<1%',
   sizeCount_one: '{{count}} size',
   sizeCount_other: '{{count}} sizes',
-  dealLabel: '{{name}}, {{price}}, was {{oldPrice}}, down {{percentage}}%. {{shop}}, {{size}}',
+  dealLabel: '{{name}}, {{price}}, was {{oldPrice}}, {{drop}}. {{shop}}, {{size}}',
   header: {
     noSize: 'Size',
     setSize: 'Set your size',

@@ -13,8 +13,7 @@ export const es: Translation<typeof en> = {
   smallDrop: '<1\u00a0%',
   sizeCount_one: '{{count}} talla',
   sizeCount_other: '{{count}} tallas',
-  dealLabel:
-    '{{name}}, {{price}}, antes {{oldPrice}}, baja un {{percentage}} %. {{shop}}, {{size}}',
+  dealLabel: '{{name}}, {{price}}, antes {{oldPrice}}, {{drop}}. {{shop}}, {{size}}',
   header: {
     noSize: 'Talla',
     setSize: 'Elige tu talla',

@@ -18,8 +18,7 @@ export const en = {
     followed_brand: 'Because you follow {{brand}}',
   },
   badge: {
-    drop: '−{{percent}}%',
-    dropToday: '−{{percent}}% today',
+    dropToday: '{{drop}} today',
     release: 'New release',
     restock: 'Back in stock',
   },

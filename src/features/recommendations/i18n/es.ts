@@ -22,8 +22,7 @@ export const es: Translation<typeof en> = {
     followed_brand: 'Porque sigues a {{brand}}',
   },
   badge: {
-    drop: '−{{percent}} %',
-    dropToday: '−{{percent}} % hoy',
+    dropToday: '{{drop}} hoy',
     release: 'Lanzamiento',
     restock: 'De nuevo en stock',
   },
