@@ -113,14 +113,19 @@ function decodeLink([prefixLength, text, suffixLength]: LinkDelta, baseLink: str
 
 /**
  * Shrinks a snapshot for storage. The sizes of each offer are most of a response, so they become
- * tuples. Without `shouldKeepSizeLinks`, every size takes its offer's link.
+ * tuples. A size that is not preferred keeps its own link at its first `linkedOfferCount` shops, and
+ * takes the offer's link at the others.
  */
-export function packSnapshot(
-  snapshot: ProductSnapshot,
-  shouldKeepSizeLinks: boolean,
-): PackedSnapshot {
+export function packSnapshot(snapshot: ProductSnapshot, linkedOfferCount?: number): PackedSnapshot {
   const { product } = snapshot;
   const sizeKeys = product.sizes.map((size) => size.key);
+  const linkedOfferIdsByKey = new Map(
+    product.sizes.map(({ key, ranking }) => [key, ranking.offerIds.slice(0, linkedOfferCount)]),
+  );
+  const shouldKeepLink = (offerId: string, sizeKey: string) =>
+    linkedOfferCount === undefined ||
+    product.preferredSizeKeys?.includes(sizeKey) ||
+    linkedOfferIdsByKey.get(sizeKey)?.includes(offerId);
   const offers = product.offers.map((offer): PackedOffer => ({
     ...offer,
     sizes: offer.sizes.map((stock) => [
@@ -129,7 +134,7 @@ export function packSnapshot(
       Number(stock.isPreorder),
       stock.priceCents,
       stock.shopPriceCents,
-      shouldKeepSizeLinks && stock.affiliateUrl
+      stock.affiliateUrl && shouldKeepLink(offer.id, stock.key)
         ? encodeLink(stock.affiliateUrl, offer.affiliateUrl)
         : null,
     ]),

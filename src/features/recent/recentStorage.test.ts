@@ -70,6 +70,20 @@ it.each([
   },
 );
 
+it.each([
+  ['a cheap shop in any size', 0, '48'],
+  ['every shop in the preferred size', 59, '42'],
+])('keeps the link of %s in an oversized product', async (_kind, offerIndex, sizeKey) => {
+  const product = { ...buildLargeProduct(60, buildSignedLink), preferredSizeKeys: ['42'] };
+
+  await storeRecentProduct(product);
+
+  const offer = (await readSnapshot(product.id))?.product.offers[offerIndex];
+  expect(offer?.sizes.find(({ key }) => key === sizeKey)?.affiliateUrl).toBe(
+    buildSignedLink(`shop-${offerIndex}${sizeKey}`),
+  );
+});
+
 it('keeps fewer products when they are too large for the limit', async () => {
   await storeProducts(9, buildLargeProduct(500, buildVariantLink));
 

@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod/v3';
 
 import { readStoredValue, removeStoredValue, writeStoredValue } from '@/stores/storedValue';
+import { createSerialQueue } from '@/utils/createSerialQueue';
 
 import {
   barcodesSchema,
@@ -21,6 +22,8 @@ export const MAX_TOTAL_LENGTH = 5_000_000;
 /** Android cannot read an entry of about 2 MB. */
 const MAX_SNAPSHOT_LENGTH = 1_000_000;
 const TARGET_SNAPSHOT_LENGTH = 150_000;
+/** How many of each size's cheapest shops keep their link in a snapshot over the target length. */
+const LINKED_OFFER_COUNT = 6;
 
 const VERSION = 1;
 const SUMMARY_PREFIX = 'recent.summary.';
@@ -35,14 +38,8 @@ const summarySchema = productSummarySchema.extend({
 
 export type RecentProduct = z.infer<typeof summarySchema>;
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** Runs operations one at a time, since each reads and writes several entries. */
-function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = lastOperation.then(operation);
-  lastOperation = result.catch(() => undefined);
-  return result;
-}
+// Each operation reads and writes several entries.
+const enqueueOperation = createSerialQueue();
 
 async function listStoredIds(): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys().catch(() => []);
@@ -92,9 +89,9 @@ function selectRetainedIds(summaries: RecentProduct[], reservedLength: number): 
 export function saveSnapshot(snapshot: ProductSnapshot): Promise<void> {
   return enqueueOperation(async () => {
     const { product } = snapshot;
-    let packedSnapshot = packSnapshot(snapshot, true);
+    let packedSnapshot = packSnapshot(snapshot);
     if (JSON.stringify(packedSnapshot).length > TARGET_SNAPSHOT_LENGTH) {
-      packedSnapshot = packSnapshot(snapshot, false);
+      packedSnapshot = packSnapshot(snapshot, LINKED_OFFER_COUNT);
     }
     const storedLength = JSON.stringify([packedSnapshot, product.barcodes]).length;
     if (storedLength > MAX_SNAPSHOT_LENGTH) return;

@@ -7,14 +7,22 @@ import type { ImageStore } from '../types';
 const getDirectory = () => new Directory(Paths.document, 'recent-images');
 const getFile = (url: string) => new File(getDirectory(), createNameUuid(url, createNameUuid.URL));
 
+// Opening a product retains the images twice in a row, and two downloads would share one file.
+const downloadingUrls = new Set<string>();
+
 /** Downloads to the cache first, so that an interrupted download leaves no partial image. */
 async function downloadImage(url: string): Promise<void> {
   const file = getFile(url);
-  if (file.exists) return;
-  const download = await File.downloadFileAsync(url, new File(Paths.cache, file.name), {
-    idempotent: true,
-  });
-  await download.move(file);
+  if (file.exists || downloadingUrls.has(url)) return;
+  downloadingUrls.add(url);
+  try {
+    const download = await File.downloadFileAsync(url, new File(Paths.cache, file.name), {
+      idempotent: true,
+    });
+    await download.move(file);
+  } finally {
+    downloadingUrls.delete(url);
+  }
 }
 
 async function retainImages(urls: string[]): Promise<void> {
