@@ -11,17 +11,22 @@ import type { Listing } from './listings';
 import type { Selection } from './selection';
 import { useListingText } from './useListingText';
 
-export function BestPriceCard({ selection, listing }: { selection: Selection; listing: Listing }) {
+interface BestPriceCardProps {
+  selection: Selection;
+  listing: Listing;
+  /** True for a stored copy whose refresh is in flight. Its stock and 90-day low may be false. */
+  isUpdating: boolean;
+}
+
+export function BestPriceCard({ selection, listing, isUpdating }: BestPriceCardProps) {
   const { t } = useTranslation('product');
   const text = useListingText(listing);
   const isNarrow = useIsNarrow();
   const align = isNarrow ? 'left' : 'right';
   const { ranking, sizeLabel } = selection;
+  const bestHeading = sizeLabel ? t('best.inSize', { size: sizeLabel }) : t('best.anySize');
   // A price with no recent exchange rate cannot be compared, so it is never called the best.
-  const heading =
-    ranking.bestPriceCents === null
-      ? t('best.unconverted')
-      : t(sizeLabel ? 'best.inSize' : 'best.anySize', { size: sizeLabel });
+  const heading = ranking.bestPriceCents === null ? t('best.unconverted') : bestHeading;
 
   return (
     <Card accessible testID="best-price" style={styles.card}>
@@ -30,10 +35,11 @@ export function BestPriceCard({ selection, listing }: { selection: Selection; li
           {heading}
         </Text>
         <View style={styles.badges}>
-          {ranking.history.isAtLow && (
+          {isUpdating && <Badge tone="neutral" label={t('best.updating')} />}
+          {!isUpdating && ranking.history.isAtLow && (
             <Badge tone="success" icon="trending-down" label={t('best.low')} />
           )}
-          {(text.stockTone !== 'success' || !ranking.history.isAtLow) && (
+          {!isUpdating && (text.stockTone !== 'success' || !ranking.history.isAtLow) && (
             <Badge tone={text.stockTone} label={text.stock} />
           )}
         </View>

@@ -17,6 +17,8 @@ export { type PriceSeries, SERIES_COLORS } from './priceSeries';
 const CHART_HEIGHT = 156;
 const INITIAL_WIDTH = 300;
 const END_MARKER_RADIUS = 4;
+/** Larger labels would cover the line. The tooltip and the tiles give the same figures. */
+const MAX_AXIS_FONT_SCALE = 1.3;
 
 interface PriceChartProps {
   /** One or two series, drawn in `SERIES_COLORS`. The second is dashed. */
@@ -51,11 +53,11 @@ export function PriceChart({ series, startDate, currency }: PriceChartProps) {
       >
         <Plot series={series} scale={scale} />
         <View aria-hidden style={styles.priceAxis}>
-          <Text variant="tab" color="textSecondary">
+          <Text variant="tab" color="textSecondary" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
             {range.high}
           </Text>
           {scale.lowCents !== scale.highCents && (
-            <Text variant="tab" color="textSecondary">
+            <Text variant="tab" color="textSecondary" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
               {range.low}
             </Text>
           )}
@@ -70,7 +72,12 @@ export function PriceChart({ series, startDate, currency }: PriceChartProps) {
       </View>
       <View aria-hidden style={styles.dateAxis}>
         {[0, Math.floor(lastIndex / 2), lastIndex].map((dayIndex, position) => (
-          <Text key={position} variant="caption" color="textSecondary">
+          <Text
+            key={position}
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+          >
             {formatDay(dayIndex)}
           </Text>
         ))}

@@ -68,7 +68,7 @@ export function ProductActions({ selection, onBuy }: ProductActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
+  bar: { flexDirection: 'row', alignItems: 'center' },
   iconButton: { borderRadius: radius.button },
   mainAction: { flex: 1, paddingHorizontal: spacing.sm },
 });

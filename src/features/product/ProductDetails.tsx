@@ -20,6 +20,7 @@ import { UnavailableCard } from './UnavailableCard';
 
 interface ProductDetailsProps {
   selection: Selection;
+  isUpdating: boolean;
   onSizeChange: (sizeKey: string | null) => void;
   onSystemChange: (system: SizeSystem) => void;
   onColourwayChange: (colourway: Schemas['Colourway']) => void;
@@ -30,6 +31,7 @@ interface ProductDetailsProps {
 /** The page from the best price down. */
 export function ProductDetails({
   selection,
+  isUpdating,
   onSizeChange,
   onSystemChange,
   onColourwayChange,
@@ -44,7 +46,7 @@ export function ProductDetails({
   return (
     <>
       {bestListing ? (
-        <BestPriceCard selection={selection} listing={bestListing} />
+        <BestPriceCard selection={selection} listing={bestListing} isUpdating={isUpdating} />
       ) : (
         <UnavailableCard
           selection={selection}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProductImage } from '@/components/ProductImage';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { useBrandCaption } from '@/i18n/useBrandCaption';
 import type { ProductPreview } from '@/navigation/routes';
 import type { Schemas } from '@/services/api/types';
 import { createStyles } from '@/theme/createStyles';
@@ -25,6 +26,7 @@ interface ProductHeroProps {
 
 export function ProductHero({ product, trailing }: ProductHeroProps) {
   const styles = useStyles();
+  const formatBrand = useBrandCaption();
   const paddingTop = useSafeAreaInsets().top + HEADER_HEIGHT;
   const height = Math.min(useWindowDimensions().height * 0.23, MAX_IMAGE_HEIGHT);
 
@@ -45,7 +47,7 @@ export function ProductHero({ product, trailing }: ProductHeroProps) {
         {product ? (
           <View style={styles.titles}>
             <Text variant="caption" color="textSecondary" selectable>
-              {[product.brand, product.styleCode].filter(Boolean).join(' · ')}
+              {[formatBrand(product), product.styleCode].filter(Boolean).join(' · ')}
             </Text>
             <Text
               variant={getProductName(product).length > MAX_HEADING_LENGTH ? 'section' : 'heading'}

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { failureIcons } from '@/components/ErrorState';
-import { formatSize, formatSizeKey } from '@/features/sizes/formatSize';
+import { formatSize, formatSizeKey, formatSizePreference } from '@/features/sizes/formatSize';
+import { useSizePreference } from '@/features/sizes/useSizePreference';
 import { useFormat } from '@/i18n/useFormat';
 import { getFailureKind } from '@/services/api/ApiError';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -49,6 +50,15 @@ interface SizeNoticeProps {
 export function SizeNotice({ selection, choice, isScanned, onSizeChange }: SizeNoticeProps) {
   const { t } = useTranslation('product');
   const { product, sizeKey, sizeLabel, system } = selection;
+  const ownSizeLabel = formatSizePreference(useSizePreference(), product.category);
+  if (choice === undefined && sizeKey === null && ownSizeLabel !== null) {
+    return (
+      <Banner
+        icon="information-circle-outline"
+        message={t('unappliedSize', { size: preventWrapping(ownSizeLabel) })}
+      />
+    );
+  }
   if (!choice) return null;
   if (sizeKey === null) {
     return (

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listRecentProducts } from '@/features/recent/recentStorage';
+import type { Preferences } from '@/stores/preferencesStore';
 import { apiStub, buildErrorResponse, NETWORK_FAILURE, TIMEOUT_FAILURE } from '@test/apiStub';
 import { buildProductDetail, storeRecentProduct } from '@test/productFixtures';
 import { renderProductScreen } from '@test/renderProductScreen';
@@ -19,6 +20,15 @@ it('paints a stored product without waiting for a response', async () => {
 
   expect(await findBuyButton('€89.95')).toBeOnTheScreen();
   expect(screen.queryByText(/prices from/)).not.toBeOnTheScreen();
+});
+
+it('marks a stored price as updating until the response arrives', async () => {
+  await storeRecentProduct();
+  apiStub.on('get', PRODUCT_PATH, neverRespond);
+
+  await renderProductScreen();
+
+  expect(await screen.findByTestId('best-price')).toHaveTextContent(/Updating…€89.95/);
 });
 
 it.each([
@@ -57,15 +67,32 @@ it('picks sizes and shows their history offline', async () => {
   ).toBeOnTheScreen();
 });
 
-it("does not present a former size as the user's own", async () => {
-  await storeRecentProduct(buildProductDetail({ preferredSizeKeys: ['42'] }), {
-    sizePreferenceKey: 'EU|42|men|',
+describe('after the size preference has changed', () => {
+  async function renderWithNewSize(preferences: Partial<Preferences>) {
+    await storeRecentProduct(buildProductDetail({ preferredSizeKeys: ['42'] }), {
+      sizePreferenceKey: 'EU|42|men|',
+    });
+    apiStub.setOffline(true);
+    await renderProductScreen({}, { preferences });
+  }
+
+  it.each([
+    [{ size: '43' }, 'EU 43'],
+    [{ sizeSystem: 'US', size: '9.5' }, 'US 9.5'],
+    [{ size: '42', clothingSize: 'L' }, 'EU 42'],
+  ] as const)('opens in the size that has the label of %j', async (preferences, expectedSize) => {
+    await renderWithNewSize(preferences);
+
+    expect(await screen.findByText(`Best price in ${expectedSize}`)).toBeOnTheScreen();
   });
-  apiStub.setOffline(true);
 
-  await renderProductScreen({}, { preferences: { size: '43' } });
+  it('says that prices are for any size when only a conversion could find it', async () => {
+    await renderWithNewSize({ sizeSystem: 'US', size: '9.5', sizeGender: 'women' });
 
-  expect(await screen.findByText('Best price in any size')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('These prices are for any size, not for your US 9.5.'),
+    ).toBeOnTheScreen();
+  });
 });
 
 it('keeps the banner while a retry is in flight', async () => {

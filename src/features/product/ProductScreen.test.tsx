@@ -53,6 +53,14 @@ describe('opening', () => {
     );
   });
 
+  it("names a women's edition beside the brand", async () => {
+    stubProduct({ gender: 'women', styleCode: 'DD1503-101' });
+
+    await renderProductScreen();
+
+    expect(await screen.findByText('Nike · Women · DD1503-101')).toBeOnTheScreen();
+  });
+
   it('loads the product on Retry after a failure', async () => {
     await renderProductScreen();
     const retryButton = await screen.findByRole('button', { name: 'Retry' });
@@ -138,6 +146,27 @@ describe('sizes', () => {
     expect((await findBestPrice()).getByText('Best price in EU 42')).toBeOnTheScreen();
   });
 
+  it("says that a children's shoe is not priced in an adult's size", async () => {
+    stubProduct({ gender: 'kids', preferredSizeKeys: [] });
+
+    await renderProductScreen({}, EU_42);
+
+    expect(
+      await screen.findByText('These prices are for any size, not for your EU 42.'),
+    ).toBeOnTheScreen();
+  });
+
+  it("names a men's US size as such for a user with a women's size", async () => {
+    stubProduct({ preferredSizeKeys: ['39'] });
+
+    await renderProductScreen(
+      {},
+      { preferences: { sizeSystem: 'US', size: '8', sizeGender: 'women' } },
+    );
+
+    expect(await screen.findByText("Best price in men's US 6.5")).toBeOnTheScreen();
+  });
+
   it('says when the product does not have the size of its link', async () => {
     stubProduct();
 
@@ -175,7 +204,7 @@ describe('shops', () => {
     await renderProductScreen();
 
     expect(await screen.findByTestId('shop-row')).toHaveTextContent(
-      /Delivery not published.*≈ €104.10Pre-order.*£89.00/,
+      /≈ €104.10Delivery not publishedPre-order.*£89.00/,
     );
   });
 

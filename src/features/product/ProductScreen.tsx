@@ -17,6 +17,7 @@ import { useRecordRecentProduct } from '@/features/recent/useRecordRecentProduct
 import { SaveButton } from '@/features/saved/SaveButton';
 import { useLiveUpdates } from '@/features/saved/useLiveUpdates';
 import { SizePreferenceSheet } from '@/features/sizes/SizePreferenceSheet';
+import { useSizePreference } from '@/features/sizes/useSizePreference';
 import type { StackScreenProps } from '@/navigation/routes';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
@@ -39,6 +40,7 @@ export function ProductScreen({ route, navigation }: StackScreenProps<'Product'>
   const { t: translateSize } = useTranslation('sizes');
   const styles = useStyles();
   const queryClient = useQueryClient();
+  const { sizeGender } = useSizePreference();
   const openShop = useOpenShop();
   const { page, updatePage, openColourway } = useProductPageState(route.params);
   const [isSizeSheetOpen, setIsSizeSheetOpen] = useState(false);
@@ -80,7 +82,8 @@ export function ProductScreen({ route, navigation }: StackScreenProps<'Product'>
     );
   }
 
-  const selection = product && buildSelection(translateSize, product, page.sizeChoice, page.system);
+  const selection =
+    product && buildSelection(translateSize, product, page.sizeChoice, page.system, sizeGender);
   const { previousColourway } = page;
   const sizeKey = selection?.sizeKey ?? null;
   const chooseSize = (sizeChoice: SizeChoice) => updatePage({ sizeChoice, isScanned: false });
@@ -127,6 +130,7 @@ export function ProductScreen({ route, navigation }: StackScreenProps<'Product'>
               />
               <ProductDetails
                 selection={selection}
+                isUpdating={!query.fetchedSnapshot && !query.error}
                 onSizeChange={chooseSize}
                 onSystemChange={(system) => updatePage({ system })}
                 onColourwayChange={(colourway) => openColourway(selection.product, colourway)}

@@ -1,26 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { FadeInView } from '@/components/FadeInView';
 import { Icon } from '@/components/Icon';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 import { tones } from '@/components/tones';
-import { formatSize } from '@/features/sizes/formatSize';
-import { useFormat } from '@/i18n/useFormat';
 import { createStyles } from '@/theme/createStyles';
-import { dimensions, radius, spacing } from '@/theme/tokens';
+import { dimensions, spacing } from '@/theme/tokens';
 import { useIsNarrow } from '@/utils/useIsNarrow';
 
 import { formatSizeRanges } from './formatSizeRanges';
 import type { Listing } from './listings';
 import type { Selection } from './selection';
+import { ShopSizes } from './ShopSizes';
 import { useIsWide } from './useIsWide';
 import { useListingText } from './useListingText';
 
 const MONOGRAM_SIZE = 36;
+/** With less room than this, as with the largest text, the price and Buy move under the details. */
+const MIN_DETAILS_WIDTH = 88;
 
 interface ShopRowProps {
   listing: Listing;
@@ -43,6 +43,7 @@ export function ShopRow({ listing, selection, onBuy }: ShopRowProps) {
   const text = useListingText(listing);
   const isStacked = useIsNarrow();
   const isWide = useIsWide();
+  const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const isSoldOut = listing.status === 'sold_out';
   const availableKeys = listing.sizes
@@ -61,10 +62,15 @@ export function ShopRow({ listing, selection, onBuy }: ShopRowProps) {
       {text.shopPrice}
     </Text>
   );
-  const stock = (
-    <Text variant="captionStrong" color={tones[text.stockTone].foreground}>
-      {text.stock}
-    </Text>
+  const buyButton = !isSoldOut && (
+    <Button
+      size="small"
+      variant={listing.id === selection.bestListing?.id ? 'inverse' : 'secondary'}
+      label={t('buy')}
+      accessibilityLabel={t('buyAt', { shop: listing.shop.name, price: text.price })}
+      onPress={() => onBuy(listing)}
+      style={styles.buyButton}
+    />
   );
 
   return (
@@ -75,7 +81,7 @@ export function ShopRow({ listing, selection, onBuy }: ShopRowProps) {
           accessibilityHint={t('shops.expandHint')}
           pressedScale={0.99}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.details}
+          style={[styles.details, { minWidth: MIN_DETAILS_WIDTH * fontScale }]}
         >
           {isWide && (
             <View aria-hidden style={styles.monogram}>
@@ -83,101 +89,73 @@ export function ShopRow({ listing, selection, onBuy }: ShopRowProps) {
             </View>
           )}
           <View style={styles.texts}>
-            <View style={styles.columns}>
-              <View style={styles.texts}>
-                <Text variant="bodyStrong" color={titleColor}>
-                  {listing.shop.name}
-                </Text>
-                {isStacked && stock}
-                <Text variant="caption" color="textSecondary">
-                  {text.delivery}
-                </Text>
-              </View>
-              {!isStacked && (
-                <View style={styles.prices}>
-                  {price}
-                  {stock}
-                </View>
-              )}
+            <View style={styles.line}>
+              <Text variant="bodyStrong" color={titleColor} style={styles.leadingText}>
+                {listing.shop.name}
+              </Text>
+              {!isStacked && price}
             </View>
-            <View style={styles.columns}>
-              {!isSoldOut && (
-                <Text
-                  variant="caption"
-                  color="textSecondary"
-                  numberOfLines={3}
-                  style={styles.ranges}
-                >
-                  {formatSizeRanges(selection.product.sizes, availableKeys, selection.system)}
-                  {'\u00a0'}
-                  <Icon
-                    name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                    size={11}
-                    color="textSecondary"
-                  />
-                </Text>
-              )}
+            <View style={isStacked ? styles.stackedLines : styles.line}>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                style={!isStacked && styles.leadingText}
+              >
+                {text.delivery}
+              </Text>
+              <Text variant="captionStrong" color={tones[text.stockTone].foreground}>
+                {text.stock}
+              </Text>
+            </View>
+            <View style={styles.line}>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={3}
+                style={styles.leadingText}
+              >
+                {!isSoldOut && (
+                  <>
+                    {formatSizeRanges(selection.product.sizes, availableKeys, selection.system)}
+                    {'\u00a0'}
+                    <Icon
+                      name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                      size={11}
+                      color="textSecondary"
+                    />
+                  </>
+                )}
+              </Text>
               {!isStacked && shopPrice}
             </View>
           </View>
         </PressableScale>
-        <View style={styles.prices}>
-          {isStacked && price}
-          {isStacked && shopPrice}
-          {!isSoldOut && (
-            <Button
-              size="small"
-              variant={listing.id === selection.bestListing?.id ? 'inverse' : 'secondary'}
-              label={t('buy')}
-              accessibilityLabel={t('buyAt', { shop: listing.shop.name, price: text.price })}
-              onPress={() => onBuy(listing)}
-              style={styles.buyButton}
-            />
-          )}
-        </View>
+        {isStacked ? (
+          <View style={styles.purchase}>
+            <View style={styles.prices}>
+              {price}
+              {shopPrice}
+            </View>
+            {buyButton}
+          </View>
+        ) : (
+          buyButton
+        )}
       </View>
       {isExpanded && <ShopSizes listing={listing} selection={selection} />}
     </View>
   );
 }
 
-function ShopSizes({ listing, selection }: Omit<ShopRowProps, 'onBuy'>) {
-  const { t } = useTranslation(['product', 'common']);
-  const { formatOfferPrice, formatRelativeTime } = useFormat();
-  const styles = useStyles();
-  const { product, system } = selection;
-
-  return (
-    <FadeInView style={styles.expansion}>
-      <View style={styles.stocks}>
-        {product.sizes.map((size) => {
-          const stock = listing.sizes.find(({ key }) => key === size.key);
-          if (!stock) return null;
-          const isSoldOut = stock.status === 'sold_out';
-          return (
-            <View key={size.key} accessible style={styles.stock}>
-              <Text variant="captionStrong" color={isSoldOut ? 'textSecondary' : 'text'}>
-                {formatSize(size, system, product.sizes)}
-              </Text>
-              <Text variant="caption" color="textSecondary">
-                {isSoldOut
-                  ? t('common:soldOut')
-                  : formatOfferPrice({ ...listing, priceCents: stock.priceCents })}
-              </Text>
-            </View>
-          );
-        })}
-      </View>
-      <Text variant="caption" color="textSecondary">
-        {t('shops.checked', { time: formatRelativeTime(listing.updatedAt) })}
-      </Text>
-    </FadeInView>
-  );
-}
-
 const useStyles = createStyles(({ colors }) => ({
   row: { gap: 10, paddingHorizontal: spacing.md, paddingVertical: 10 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 10,
+  },
   details: {
     flex: 1,
     minHeight: dimensions.touchTarget,
@@ -194,22 +172,10 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.input,
   },
   texts: { flex: 1, gap: 1 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  stackedLines: { flexDirection: 'column-reverse', gap: 1 },
+  leadingText: { flex: 1 },
+  purchase: { alignItems: 'flex-end', gap: spacing.xs },
   prices: { alignItems: 'flex-end' },
-  columns: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-  },
-  ranges: { flex: 1 },
-  buyButton: { minWidth: 52, paddingHorizontal: spacing.md },
-  expansion: { gap: spacing.sm },
-  stocks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  stock: {
-    minWidth: 76,
-    alignItems: 'center',
-    padding: 6,
-    borderRadius: radius.sm,
-    backgroundColor: colors.input,
-  },
+  buyButton: { minWidth: 52, paddingHorizontal: 10 },
 }));

@@ -65,7 +65,7 @@ export function ShopsSection({ selection, onBuy, onChangeCountry }: ShopsSection
           )}
         </RowGroup>
       ) : (
-        <Text color="textSecondary">{t('shops.none', { size: sizeLabel, country })}</Text>
+        <Text color="textSecondary">{t('shops.none', { size: sizeLabel ?? '', country })}</Text>
       )}
     </View>
   );

@@ -71,7 +71,7 @@ export function SizeSection({
       />
       <View style={styles.footer}>
         <PressableScale pressedScale={0.99} onPress={onEditPreference} style={styles.explanation}>
-          {isResolved && <View style={styles.marker} />}
+          {Boolean(preferredSizeKeys?.length) && <View style={styles.marker} />}
           <Text variant="caption" color="textSecondary" style={styles.explanationText}>
             {`${explanation} `}
             <Text variant="captionStrong" style={styles.editLabel}>

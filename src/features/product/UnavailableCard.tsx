@@ -9,7 +9,7 @@ import { formatSize } from '@/features/sizes/formatSize';
 import { useFormat } from '@/i18n/useFormat';
 import { spacing } from '@/theme/tokens';
 
-import { findBestListing, findNeighboringSizes } from './listings';
+import { findBestListing, findNeighboringSizes, isSizeListed } from './listings';
 import type { Selection } from './selection';
 
 interface UnavailableCardProps {
@@ -32,8 +32,7 @@ export function UnavailableCard({
   const getReason = () => {
     if (product.offers.length === 0) return 'country';
     if (neighbors.length === 0) return 'product';
-    const isListed = product.offers.some((offer) => offer.sizes.some(({ key }) => key === sizeKey));
-    return isListed ? 'size' : 'unlistedSize';
+    return isSizeListed(product, sizeKey) ? 'size' : 'unlistedSize';
   };
   const reason = getReason();
 
@@ -48,7 +47,7 @@ export function UnavailableCard({
         <View aria-live="polite" style={styles.texts}>
           <Text variant="subtitle">
             {t(`unavailable.${reason}.title`, {
-              size: sizeLabel,
+              size: sizeLabel ?? '',
               country: formatCountry(product.country),
             })}
           </Text>

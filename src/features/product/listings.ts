@@ -12,6 +12,11 @@ export function findSize(
   return product.sizes.find((size) => size.key === sizeKey);
 }
 
+/** Whether any shop lists `sizeKey`, in stock or not. Null is any size. */
+export function isSizeListed({ offers }: Product, sizeKey: string | null): boolean {
+  return offers.some(({ sizes }) => sizeKey === null || sizes.some(({ key }) => key === sizeKey));
+}
+
 /** The server's ranking for `sizeKey`, or for any size when it is null. */
 export function findRanking(
   product: Product,

@@ -25,16 +25,20 @@ export interface Selection {
   bestListing: Listing | undefined;
 }
 
-/** Names a women's US size as such: the same number is a larger shoe in the men's chart. */
+/** Names the chart of a US size unless both it and `userGender` are men's: the numbers differ. */
 function formatProductSize(
   t: TFunction<'sizes'>,
   product: Schemas['ProductDetail'],
   size: Schemas['SizeLabels'],
   system: SizeSystem,
+  userGender: Schemas['Gender'],
 ): string {
   const text = formatSize(size, system, product.sizes);
-  const isWomensUsSize = product.gender === 'women' && system === 'US' && size.label === null;
-  return isWomensUsSize ? t('genderedSize.women', { size: text }) : text;
+  const { gender } = product;
+  const isAdultUsSize = gender !== 'kids' && system === 'US' && size.label === null;
+  return isAdultUsSize && [gender, userGender].includes('women')
+    ? t(`genderedSize.${gender}`, { size: text })
+    : text;
 }
 
 /** A chosen size that the product does not have selects any size. */
@@ -43,6 +47,7 @@ export function buildSelection(
   product: Schemas['ProductDetail'],
   choice: SizeChoice,
   system: SizeSystem,
+  userGender = product.gender,
 ): Selection {
   const size = choice === undefined ? findPreferredSize(product) : findSize(product, choice);
   const sizeKey = size?.key ?? null;
@@ -50,7 +55,7 @@ export function buildSelection(
     product,
     system,
     sizeKey,
-    sizeLabel: size ? formatProductSize(t, product, size, system) : null,
+    sizeLabel: size ? formatProductSize(t, product, size, system, userGender) : null,
     ranking: size?.ranking ?? product.anySize,
     listings: listListings(product, sizeKey),
     bestListing: findBestListing(product, sizeKey),

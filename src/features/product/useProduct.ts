@@ -5,12 +5,18 @@ import { useTranslation } from 'react-i18next';
 import type { ProductSnapshot } from '@/features/recent/productSnapshot';
 import { useStoredProduct } from '@/features/recent/useStoredProduct';
 import { ONE_SIZE_KEY } from '@/features/sizes/formatSize';
-import { getSizePreferenceKey, useSizePreference } from '@/features/sizes/useSizePreference';
+import {
+  getSizePreferenceKey,
+  type SizePreference,
+  useSizePreference,
+} from '@/features/sizes/useSizePreference';
 import { hasErrorCode } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
 import { useApi } from '@/services/api/useApi';
 import { useServices } from '@/services/ServicesContext';
 import { usePriceParameters } from '@/stores/preferencesStore';
+
+import { matchStoredSizes } from './matchStoredSizes';
 
 /** A weak signal can recover without any connectivity event. */
 const RECOVERY_INTERVAL_MS = 15_000;
@@ -25,7 +31,7 @@ function isNotFoundError(error: unknown): boolean {
 
 function getDisplayedProduct(
   { product, sizePreferenceKey }: ProductSnapshot,
-  currentPreferenceKey: string,
+  preference: SizePreference,
   oneSizeLabel: string,
 ): Schemas['ProductDetail'] {
   return {
@@ -33,9 +39,10 @@ function getDisplayedProduct(
     sizes: product.sizes.map((size) =>
       size.key === ONE_SIZE_KEY ? { ...size, label: oneSizeLabel } : size,
     ),
-    // A copy that was resolved for another preference does not know the user's size.
     preferredSizeKeys:
-      sizePreferenceKey === currentPreferenceKey ? product.preferredSizeKeys : null,
+      sizePreferenceKey === getSizePreferenceKey(preference)
+        ? product.preferredSizeKeys
+        : matchStoredSizes(product, preference),
   };
 }
 
@@ -52,7 +59,7 @@ export function useProduct(productId: string | undefined, initialSizeKey?: strin
     ...usePriceParameters(),
     sizeKey: initialSizeKey?.slice(0, MAX_SIZE_KEY_LENGTH) || undefined,
   };
-  const sizePreferenceKey = getSizePreferenceKey(useSizePreference());
+  const preference = useSizePreference();
   const stored = useStoredProduct(productId);
 
   const { data, error, errorUpdateCount, isFetching, isPending, refetch } = useQuery({
@@ -64,7 +71,7 @@ export function useProduct(productId: string | undefined, initialSizeKey?: strin
         signal,
       }),
       fetchedAt: clock.now().getTime(),
-      sizePreferenceKey,
+      sizePreferenceKey: getSizePreferenceKey(preference),
     }),
     enabled: productId !== undefined,
     staleTime: 0,
@@ -87,7 +94,7 @@ export function useProduct(productId: string | undefined, initialSizeKey?: strin
   const snapshot = isNotFound ? undefined : (data ?? stored.data);
   const visibleError = snapshot && isRetrying ? lastError : error;
   return {
-    data: snapshot ? getDisplayedProduct(snapshot, sizePreferenceKey, t('oneSize')) : undefined,
+    data: snapshot ? getDisplayedProduct(snapshot, preference, t('oneSize')) : undefined,
     dataUpdatedAt: snapshot?.fetchedAt ?? 0,
     // Withheld until storage was read, so that an error view does not flash before the copy.
     error: !snapshot && stored.isLoading ? null : visibleError,

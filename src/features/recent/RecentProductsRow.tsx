@@ -7,6 +7,7 @@ import { HorizontalScroll } from '@/components/HorizontalScroll';
 import { ProductImage } from '@/components/ProductImage';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { useBrandCaption } from '@/i18n/useBrandCaption';
 import { useOpenProduct } from '@/navigation/useOpenProduct';
 import { spacing } from '@/theme/tokens';
 import { getProductName } from '@/utils/getProductName';
@@ -20,6 +21,7 @@ const TILE_WIDTH = 128;
 export function RecentProductsRow() {
   const { t } = useTranslation(['recent', 'common']);
   const products = useRecentProducts();
+  const formatBrand = useBrandCaption();
   const openProduct = useOpenProduct();
   const clearRecentProducts = useClearRecentProducts();
   const width = TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 1.5);
@@ -46,7 +48,7 @@ export function RecentProductsRow() {
             <ProductImage url={product.imageUrl} category={product.category} style={styles.image} />
             <View style={styles.texts}>
               <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {product.brand}
+                {formatBrand(product)}
               </Text>
               <Text variant="captionStrong" numberOfLines={2}>
                 {getProductName(product)}

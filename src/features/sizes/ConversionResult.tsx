@@ -78,7 +78,7 @@ export function ConversionResult({
                 ),
               })}
             </Text>
-            {lengthMatch && !isSameLength && (
+            {lengthMatch && source.cm && !isSameLength && (
               <Banner
                 icon="resize-outline"
                 message={t('converter.length', {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { findBestListing } from '@/features/product/listings';
+import { findBestListing, isSizeListed } from '@/features/product/listings';
 import { useFormat } from '@/i18n/useFormat';
 import type { Schemas } from '@/services/api/types';
 
@@ -19,10 +19,11 @@ export function ProductSizePicker({ product, system, ...props }: ProductSizePick
   const { t } = useTranslation(['sizes', 'common']);
   const { formatOfferPrice } = useFormat();
 
-  const unavailableText = t(product.offers.length > 0 ? 'common:soldOut' : 'common:noOffers');
   const addPrice = (option: SizeOption): SizeOption => {
     const listing = findBestListing(product, option.key);
-    const detail = listing ? formatOfferPrice(listing) : unavailableText;
+    const detail = listing
+      ? formatOfferPrice(listing)
+      : t(isSizeListed(product, option.key) ? 'common:soldOut' : 'common:noOffers');
     const isPreferred = option.key !== null && product.preferredSizeKeys?.includes(option.key);
     const accessibilityLabel = [option.accessibilityLabel, detail, isPreferred && t('yourSize')]
       .filter(Boolean)

@@ -9,6 +9,7 @@ export const en = {
   releaseDate: 'Release date',
   otherCountry: '{{message}}, for delivery to {{country}}',
   missingSize: 'No shop lists {{size}} for this one. Prices are for any size.',
+  unappliedSize: 'These prices are for any size, not for your {{size}}.',
   disclosure:
     'Shop links may earn us a commission. It never changes the order of the shops or the price you pay. The shop handles payment, delivery and returns. Lowtop is not affiliated with the brands shown.',
   share: {
@@ -25,6 +26,7 @@ export const en = {
     inSize: 'Best price in {{size}}',
     anySize: 'Best price in any size',
     unconverted: "Price in the shop's currency",
+    updating: 'Updating…',
     low: '90-day low',
     shopPrice: 'The shop charges {{price}}',
   },

@@ -3,9 +3,9 @@ import type { Translation } from '@/i18n/Translation';
 import type { en } from './en';
 
 export const es: Translation<typeof en> = {
-  buy: 'Ver',
+  buy: 'Comprar',
   buyFor: 'Comprar · {{price}}',
-  buyAt: 'Ver y comprar en {{shop}} por {{price}}',
+  buyAt: 'Comprar en {{shop}} por {{price}}',
   notify: 'Avísame',
   compare: 'Comparar',
   colourways: 'Colores',
@@ -14,6 +14,7 @@ export const es: Translation<typeof en> = {
   otherCountry: '{{message}}, con envío a {{country}}',
   missingSize:
     'Ninguna tienda tiene la {{size}} de este producto. Los precios son de cualquier talla.',
+  unappliedSize: 'Estos precios son de cualquier talla, no de tu {{size}}.',
   disclosure:
     'Los enlaces a tiendas pueden darnos una comisión. Nunca cambia el orden de las tiendas ni el precio que pagas. La tienda gestiona el pago, el envío y las devoluciones. Lowtop no está afiliada a las marcas mostradas.',
   share: {
@@ -30,6 +31,7 @@ export const es: Translation<typeof en> = {
     inSize: 'Mejor precio en {{size}}',
     anySize: 'Mejor precio en cualquier talla',
     unconverted: 'Precio en la moneda de la tienda',
+    updating: 'Actualizando…',
     low: 'Mínimo en 90 días',
     shopPrice: 'La tienda cobra {{price}}',
   },
@@ -61,7 +63,7 @@ export const es: Translation<typeof en> = {
     title: 'Tiendas',
     country: 'Envío a {{country}}. Cambiar de país',
     changeCountry: 'Cambiar de país',
-    order: 'Por precio · el mejor, comprobado {{time}}',
+    order: 'Por precio · mejor oferta comprobada {{time}}',
     checked: 'Comprobado {{time}}',
     none: 'Ninguna tienda con envío a {{country}} tiene la {{size}} en stock.',
     showAll: 'Ver las {{total}} tiendas',

@@ -60,7 +60,7 @@ export const es: Translation<typeof en> = {
   converter: {
     sourceBrand: 'Marca que uso',
     sourceSize: 'Talla que uso',
-    targetBrand: '¿Cuál es en…?',
+    targetBrand: '¿Qué talla es en…?',
     prompt: 'Elige la talla que usas para convertirla.',
     result: '{{size}} en {{brand}}',
     source: 'En {{brand}} es {{sizes}}.',
