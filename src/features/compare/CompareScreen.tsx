@@ -23,6 +23,7 @@ export function CompareScreen({ navigation, route }: StackScreenProps<'Compare'>
   const { t } = useTranslation('compare');
   const { t: translateSize } = useTranslation('sizes');
   const system = usePreferencesStore((preferences) => preferences.sizeSystem);
+  const userGender = usePreferencesStore((preferences) => preferences.sizeGender);
   const [pickerIndex, setPickerIndex] = useState<SlotIndex | null>(null);
 
   const { productId, otherProductId } = route.params ?? {};
@@ -33,6 +34,7 @@ export function CompareScreen({ navigation, route }: StackScreenProps<'Compare'>
     translateSize,
     queries.map((query) => query.data),
     system,
+    userGender,
   );
 
   const setProductId = (index: SlotIndex, id: string | undefined) =>

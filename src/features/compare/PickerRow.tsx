@@ -5,6 +5,7 @@ import { PressableScale } from '@/components/PressableScale';
 import { ProductImage } from '@/components/ProductImage';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { useBrandCaption } from '@/i18n/useBrandCaption';
 import { useFormat } from '@/i18n/useFormat';
 import type { Schemas } from '@/services/api/types';
 import { radius, spacing } from '@/theme/tokens';
@@ -26,13 +27,14 @@ interface PickerRowProps {
 export function PickerRow({ product, onPress }: PickerRowProps) {
   const { t } = useTranslation();
   const { formatOfferPrice } = useFormat();
+  const brand = useBrandCaption()(product);
   const { bestOffer, isSizeApplied } = product;
   return (
     <PressableScale pressedScale={0.98} onPress={onPress} style={styles.row}>
       <ProductImage url={product.imageUrl} category={product.category} style={IMAGE_SIZE} />
       <View style={styles.texts}>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {product.brand}
+          {brand}
         </Text>
         <Text variant="bodyStrong" numberOfLines={2}>
           {getProductName(product)}

@@ -12,6 +12,7 @@ import { ProductTileSkeleton } from '@/components/ProductTile';
 import { SkeletonGroup } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import type { ProductQuery } from '@/features/product/useProduct';
+import { useBrandCaption } from '@/i18n/useBrandCaption';
 import { useOpenProduct } from '@/navigation/useOpenProduct';
 import { getFailureKind } from '@/services/api/ApiError';
 import { createStyles } from '@/theme/createStyles';
@@ -72,6 +73,7 @@ export function ProductSlot({ query, onChoose, onRemove }: ProductSlotProps) {
   const { t } = useTranslation('compare');
   const styles = useStyles();
   const openProduct = useOpenProduct();
+  const getBrandCaption = useBrandCaption();
 
   if (!query) return <EmptySlot onChoose={onChoose} />;
   const product = query.data;
@@ -91,7 +93,7 @@ export function ProductSlot({ query, onChoose, onRemove }: ProductSlotProps) {
         <ProductImage url={product.imageUrl} category={product.category} style={styles.image} />
         <View style={styles.texts}>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {product.brand}
+            {getBrandCaption(product)}
           </Text>
           <Text variant="bodyStrong" numberOfLines={3}>
             {name}

@@ -35,9 +35,10 @@ export function buildComparison(
   t: TFunction<'sizes'>,
   products: (Schemas['ProductDetail'] | undefined)[],
   system: SizeSystem,
+  userGender?: Schemas['Gender'],
 ): Comparison {
   const ownSelections = products.map(
-    (product) => product && buildSelection(t, product, undefined, system),
+    (product) => product && buildSelection(t, product, undefined, system, userGender),
   );
   const scope = ownSelections.some((own) => own?.sizeKey === null) ? 'anySize' : 'inSize';
 

@@ -27,7 +27,7 @@ export function FeaturedDealCard({ deal, rank, width }: FeaturedDealCardProps) {
   const { t } = useTranslation('deals');
   const { colors, isDark } = useTheme();
   const isNarrow = useIsNarrow();
-  const { price, oldPrice, drop, shop, size, accessibilityLabel, openDeal } =
+  const { brand, price, oldPrice, drop, shop, size, accessibilityLabel, openDeal } =
     useDealPresentation(deal);
   const { product } = deal;
   const rankLabel = rank === 1 ? t('featured.biggest') : t('featured.rank', { rank });
@@ -56,7 +56,7 @@ export function FeaturedDealCard({ deal, rank, width }: FeaturedDealCardProps) {
               {product.model}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {`${product.brand} · ${size}\n${shop}`}
+              {`${brand} · ${size}\n${shop}`}
             </Text>
           </View>
           <View>

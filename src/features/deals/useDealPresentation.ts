@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatSize } from '@/features/sizes/formatSize';
+import { useBrandCaption } from '@/i18n/useBrandCaption';
 import { useFormat } from '@/i18n/useFormat';
 import { useShopLabel } from '@/i18n/useShopLabel';
 import { useOpenProduct } from '@/navigation/useOpenProduct';
@@ -15,6 +16,7 @@ export function useDealPresentation(deal: Deal) {
   const { t } = useTranslation('deals');
   const { formatMoney } = useFormat();
   const getShopLabel = useShopLabel();
+  const brand = useBrandCaption()(deal.product);
   const openProduct = useOpenProduct();
   const sizeSystem = usePreferencesStore((preferences) => preferences.sizeSystem);
 
@@ -27,9 +29,10 @@ export function useDealPresentation(deal: Deal) {
       ? formatSize(deal.size, sizeSystem)
       : t('sizeCount', { count: deal.sizeCount });
   const shop = getShopLabel(deal);
-  const name = `${deal.product.brand} ${getProductName(deal.product)}`;
+  const name = `${brand} ${getProductName(deal.product)}`;
 
   return {
+    brand,
     price,
     oldPrice,
     shop,

@@ -72,6 +72,15 @@ describe('a card', () => {
     }
   });
 
+  it('does not round a fall of under one percent up', async () => {
+    const priceDrop = { oldPriceCents: 9500, dropPct: 0.05, isToday: true };
+    stubDailyStack([buildFeedCard(1, { priceDrop })]);
+
+    await renderScreen();
+
+    expect(await screen.findByText('<1% today')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Like', 'like', ['success']],
     ['Pass', 'pass', ['impact']],

@@ -23,7 +23,7 @@ const MIN_SINGLE_ROW_WIDTH = 360;
 
 /** The face of a card: picture, reason, name, price and shop. */
 export function OfferCard({ card }: { card: FeedCard }) {
-  const { t } = useTranslation('recommendations');
+  const { t } = useTranslation(['recommendations', 'sizes']);
   const { product } = card;
 
   return (
@@ -39,6 +39,7 @@ export function OfferCard({ card }: { card: FeedCard }) {
         </Text>
         <Text variant="section" numberOfLines={2}>
           {getProductName(product)}
+          {product.gender !== 'men' && ` · ${t(`sizes:gender.${product.gender}`)}`}
         </Text>
         <PriceLine card={card} />
       </View>
