@@ -507,9 +507,9 @@ def upgrade() -> None:
         sa.Column("size_key", sa.Text(), nullable=True),
         sa.Column("shop_name", sa.Text(), nullable=True),
         sa.Column("shop_currency", sa.Text(), nullable=True),
-        sa.Column("price_cents", sa.Integer(), nullable=True),
+        sa.Column("price_cents", sa.BigInteger(), nullable=True),
         sa.Column("currency", sa.Text(), nullable=True),
-        sa.Column("old_price_cents", sa.Integer(), nullable=True),
+        sa.Column("old_price_cents", sa.BigInteger(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("fired_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
