@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { PressableScale } from '@/components/PressableScale';
@@ -13,6 +13,8 @@ import { useIsNarrow } from '@/utils/useIsNarrow';
 
 const MAX_COUNTRY_NAME_LENGTH = 9;
 const MAX_FONT_SCALE = 1.3;
+/** In a narrower window, larger text would cut off the size. */
+const MIN_SCALABLE_WIDTH = 375;
 
 interface HomeHeaderProps {
   size: string | null;
@@ -57,9 +59,10 @@ export function HomeHeader({ size, country, onPressSize, onPressCountry }: HomeH
 
 function PillButton(props: { text: string; label: string; onPress: () => void }) {
   const styles = useStyles();
+  const maxFontScale = useWindowDimensions().width < MIN_SCALABLE_WIDTH ? 1 : MAX_FONT_SCALE;
   return (
     <PressableScale aria-label={props.label} onPress={props.onPress} style={styles.pillButton}>
-      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
         {props.text}
       </Text>
     </PressableScale>

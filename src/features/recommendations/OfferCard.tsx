@@ -94,7 +94,7 @@ function PriceLine({ card: { product, priceDrop } }: { card: FeedCard }) {
           </Text>
         )}
       </View>
-      <View style={isShopBelow ? styles.shopRow : styles.shop}>
+      <View style={isShopBelow ? styles.shopBelow : styles.shop}>
         <Text variant="bodyStrong" align="right" numberOfLines={1}>
           {getShopLabel(offer)}
         </Text>
@@ -126,13 +126,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   oldPrice: { textDecorationLine: 'line-through' },
-  shopRow: {
-    width: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  shopBelow: { width: '100%', alignItems: 'flex-start' },
   shop: { flexGrow: 1, flexBasis: 100 },
 });

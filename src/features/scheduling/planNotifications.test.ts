@@ -27,7 +27,7 @@ function listLocalTimes(overrides: Partial<PlanInput> = {}) {
 }
 
 function buildReminder(productId: string, releaseDate: string) {
-  return { productId, productName: 'Air Jordan 4', releaseDate };
+  return { productId, productName: 'Air Jordan 4', sizeKey: null, releaseDate };
 }
 
 describe('the 20:00 notification', () => {
@@ -105,6 +105,12 @@ describe('a release reminder', () => {
         fireAt: new Date('2027-01-23T09:00:00-05:00'),
       }),
     ]);
+  });
+
+  it('opens the product in its size', () => {
+    const [reminder] = listReminders({ ...buildReminder('p1', '2027-01-23'), sizeKey: '42 2/3' });
+
+    expect(reminder?.url).toBe('lowtop://product/p1?sizeKey=42%202%2F3');
   });
 
   it('is dropped when its time has passed', () => {

@@ -16,6 +16,8 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 export interface ReleaseReminder {
   productId: string;
   productName: string;
+  /** The size that a tap opens. Null for any size. */
+  sizeKey: string | null;
   /** `YYYY-MM-DD`. */
   releaseDate: string;
 }
@@ -71,12 +73,12 @@ function listDailyOffers({ now, timeZone, t, exhaustedStackDate }: PlanInput): D
 }
 
 function listReleaseReminders({ timeZone, t, releaseReminders }: PlanInput): DatedNotification[] {
-  return releaseReminders.map(({ productId, productName, releaseDate }) => ({
+  return releaseReminders.map(({ productId, productName, sizeKey, releaseDate }) => ({
     // Reminders for several sizes of one product share an id, and become one notification.
     id: `${RELEASE_REMINDERS_CHANNEL_ID}:${productId}:${releaseDate}`,
     title: t('release.title', { name: productName }),
     body: t('release.body'),
-    url: buildProductLink(productId),
+    url: buildProductLink(productId, sizeKey),
     channelId: RELEASE_REMINDERS_CHANNEL_ID,
     fireAt: getLocalTime(releaseDate, RELEASE_REMINDER_HOUR, timeZone),
   }));

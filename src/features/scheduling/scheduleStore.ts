@@ -7,7 +7,12 @@ const scheduleSchema = z.object({
   triggers: z.array(z.object({ id: z.string(), channelId: z.string(), fireAtMs: z.number() })),
   /** The last known list, which stands until the alerts have loaded. */
   releaseReminders: z.array(
-    z.object({ productId: z.string(), productName: z.string(), releaseDate: z.string() }),
+    z.object({
+      productId: z.string(),
+      productName: z.string(),
+      sizeKey: z.string().nullable(),
+      releaseDate: z.string(),
+    }),
   ),
   /** False on a phone that has never shown the system prompt. */
   isPermissionRequested: z.boolean(),
