@@ -6,6 +6,12 @@ const APP_ID = process.env.APP_ID ?? 'app.lowtop';
 const CAMERA_USAGE = 'Lowtop uses the camera to read the barcode on a shoe box.';
 const API_URL = process.env.EXPO_PUBLIC_API_URL;
 
+// Without it a release would build, and then stop at launch.
+const { EAS_BUILD_PROFILE } = process.env;
+if (!API_URL && EAS_BUILD_PROFILE && EAS_BUILD_PROFILE !== 'development') {
+  throw new Error(`EXPO_PUBLIC_API_URL is not set for the build profile "${EAS_BUILD_PROFILE}"`);
+}
+
 /** The sign-in mail links to the API's host, which serves both platforms' association files. */
 const universalLinkHosts = API_URL?.startsWith('https://') ? [new URL(API_URL).host] : [];
 
@@ -35,7 +41,6 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  experiments: { reactCompiler: true },
   locales: { es: './assets/locales/es.json' },
   ios: {
     bundleIdentifier: APP_ID,

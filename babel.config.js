@@ -1,10 +1,13 @@
-// React Compiler adds about 30% to a feature's bytecode. These have no long list and no gesture to
-// keep smooth, and leaving them out keeps the release bundle within its size limit.
-const UNCOMPILED_FEATURES =
-  /features[\\/](account|alerts|auth|journal|onboarding|scanner|scheduling)[\\/]/;
+const path = require('node:path');
+
+// Expo's `experiments.reactCompiler` would override the module transform in metro.config.js.
+const reactCompiler = {
+  // A function, because Metro also loads this configuration without a filename.
+  test: (filename) => filename?.startsWith(path.join(__dirname, 'src')) ?? false,
+  plugins: ['babel-plugin-react-compiler'],
+};
 
 module.exports = (api) => {
   api.cache(true);
-  const sources = (filename) => !UNCOMPILED_FEATURES.test(filename);
-  return { presets: [['babel-preset-expo', { 'react-compiler': { sources } }]] };
+  return { presets: ['babel-preset-expo'], overrides: [reactCompiler] };
 };
