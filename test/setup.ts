@@ -1,6 +1,7 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 import { hideToast } from '@/components/toastStore';
 import { resetPersistedStores } from '@/stores/createPersistedStore';
@@ -19,8 +20,12 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
 });
 
-// TanStack Query notifies components from a timer, outside any test's `act`.
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// As in the app, the icon font loads before the first render. Otherwise each icon sets state later.
+beforeAll(() => Ionicons.loadFont());
+
+// Queries, lists, sheets and navigators set state from their own timers, which no `act` encloses.
+// Tests await what they assert, and `render`, `fireEvent` and `act` raise this flag while they run.
+beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
 beforeEach(async () => {
   apiStub.reset();

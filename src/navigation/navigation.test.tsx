@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { updatePreferences } from '@/stores/preferencesStore';
+import { prepareLaunch } from '@test/prepareLaunch';
 import { renderApp } from '@test/renderApp';
 
 const findSelectedTab = (name: string) => screen.findByRole('tab', { name, selected: true });
@@ -21,6 +22,15 @@ test('selects a pressed tab', async () => {
 
 test('opens the link of a cold start', async () => {
   await renderApp({ initialUrl: 'lowtop://saved' });
+
+  expect(await findSelectedTab('Saved')).toBeOnTheScreen();
+});
+
+test('opens a link that is tapped while the app is still starting', async () => {
+  const services = await prepareLaunch({});
+  services.links.openUrl('lowtop://saved');
+
+  await renderApp({ services });
 
   expect(await findSelectedTab('Saved')).toBeOnTheScreen();
 });
