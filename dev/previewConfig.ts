@@ -20,6 +20,8 @@ export interface PreviewConfig {
   /** The token that the push gateway returns; null means that push is unavailable. */
   pushToken?: string | null;
   safeAreaInsets?: { top: number; bottom: number };
+  /** The phone's text size setting, such as 1.3. Default: 1. */
+  fontScale?: number;
   /** A `lowtop://` link that cold-starts the app. Default: the page's path and query. */
   initialUrl?: string;
   /** The link of a notification whose tap cold-starts the app. */

@@ -11,6 +11,7 @@ import { updatePreferences } from '@/stores/preferencesStore';
 import { restoreSession, saveSession } from '@/stores/sessionStore';
 
 import { DEV_API_URL, DEV_STAND_IN_URL } from './addresses';
+import { emulateFontScale } from './emulateFontScale';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { createPopupAuthBrowser } from './fakes/popupAuthBrowser';
 import { createFakeSecureStorage } from './fakes/secureStorage';
@@ -65,6 +66,7 @@ export function startPreview(config: PreviewConfig): void {
   // react-native-web lacks this function, and BottomSheetTextInput calls it on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   addEventListener('scroll', undoClippedScroll, { capture: true });
+  if (config.fontScale) emulateFontScale(config.fontScale);
 
   const services = createPreviewServices(config);
   globalThis.lowtopFakes = services;

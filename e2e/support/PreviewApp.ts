@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Backend } from './Backend';
 import { configureNetwork } from './network';
-import { PHONES, type PhoneWidth } from './phones';
+import { FONT_SCALE, PHONES, type PhoneWidth } from './phones';
 import type { PreviewConfig } from '../../dev/previewConfig';
 import { requestJson } from '../../dev/scripts/controlClient';
 
@@ -56,6 +56,7 @@ export class PreviewApp {
       standInUrl: this.backend.standInUrl,
       deviceId: this.deviceId,
       safeAreaInsets: PHONES[width]?.insets,
+      fontScale: FONT_SCALE,
       preferences: isFirstLaunch ? preferences : { ...DEFAULT_PREFERENCES, ...preferences },
     };
     await this.restart(link, config);

@@ -5,3 +5,6 @@ export const PHONES = {
 } as const;
 
 export type PhoneWidth = keyof typeof PHONES;
+
+/** The text size setting of every phone. Undefined: the default size. */
+export const FONT_SCALE = Number(process.env.SCREENSHOT_FONT_SCALE) || undefined;

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { LANGUAGES } from '@/i18n/languages';
 
 import { test as appTest } from './fixtures';
-import { PHONES, type PhoneWidth } from './phones';
+import { FONT_SCALE, PHONES, type PhoneWidth } from './phones';
 import { REPOSITORY_ROOT } from '../../dev/scripts/serverProcess';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
@@ -39,7 +39,7 @@ export const test = appTest.extend<{ capture: Capture }>({
     const language = locale?.slice(0, 2) ?? '';
     const directory = path.join(
       REPOSITORY_ROOT,
-      'screenshots',
+      FONT_SCALE ? `screenshots/font-scale-${FONT_SCALE}` : 'screenshots',
       path.basename(testInfo.file, '.spec.ts'),
     );
     await provide(async (name, page = defaultPage) => {
