@@ -5,8 +5,9 @@ import psycopg
 import structlog
 import typer
 import uvicorn
-from pydantic import ValidationError
+from psycopg.conninfo import conninfo_to_dict
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 from lowtop.cli import exit_with_error
 from lowtop.shared.clock import get_system_time
@@ -29,6 +30,18 @@ StandInUrl = Annotated[str, typer.Option(envvar="STAND_IN_URL")]
 def hide_info_logs() -> None:
     """The terminal is shared with Expo, and a line for each request would bury its output."""
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
+
+
+def check_database_url() -> None:
+    """Parse DATABASE_URL with both libraries that read it, and exit if either refuses it."""
+    try:
+        database_url = DatabaseSettings().database_url
+        make_url(database_url)
+        conninfo_to_dict(database_url)
+    except (ValueError, ArgumentError, psycopg.ProgrammingError):
+        exit_with_error(
+            "DATABASE_URL is invalid: write it as postgresql://user:password@host:5432/name."
+        )
 
 
 @commands.command("prepare")
@@ -69,6 +82,7 @@ def serve_test_api(stand_in_url: StandInUrl, now: str) -> None:
 
 
 configure_logging()
+check_database_url()
 try:
     commands(prog_name="python -m dev.server")
 except psycopg.OperationalError as error:
@@ -79,9 +93,3 @@ except psycopg.OperationalError as error:
     )
 except psycopg.errors.InsufficientPrivilege:
     exit_with_error("The role in DATABASE_URL needs CREATEDB: run `ALTER ROLE <role> CREATEDB`.")
-except ValidationError as error:
-    if error.title != DatabaseSettings.__name__:
-        raise
-    exit_with_error(
-        "DATABASE_URL is invalid: write it as postgresql://user:password@host:5432/name."
-    )
