@@ -21,6 +21,8 @@ from lowtop.shared.settings import Settings
 CONSOLE_PATH = "/admin"
 COOKIE_NAME = "lowtop_staff"
 SESSION_LIFETIME = timedelta(hours=12)
+# Pages stop opening this long before a session expires, so that an open form can be submitted.
+SUBMISSION_PERIOD = timedelta(hours=2)
 MAX_FORM_FIELD_COUNT = 20
 
 
@@ -64,10 +66,11 @@ async def verify_csrf_token(request: Request, settings: AppSettings) -> None:
 
 def require_staff(request: Request, session: DbSession, settings: AppSettings, now: Now) -> None:
     """The address is checked on each request, so removing it from the setting ends its sessions."""
+    min_expires_at = now + SUBMISSION_PERIOD if request.method == "GET" else now
     email = session.scalar(
         select(StaffSession.email).where(
             StaffSession.token_hash == hash_token(request.cookies.get(COOKIE_NAME, "")),
-            StaffSession.expires_at > now,
+            StaffSession.expires_at > min_expires_at,
         )
     )
     if email not in settings.staff_emails:

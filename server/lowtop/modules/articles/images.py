@@ -1,6 +1,7 @@
 """Checking, storing and finding the images that staff upload."""
 
 import re
+import struct
 from hashlib import sha256
 from io import BytesIO
 from pathlib import Path
@@ -49,7 +50,8 @@ def encode_image(content: bytes) -> bytes:
         raise
     except Image.DecompressionBombError:
         raise pixel_limit_error from None
-    except (OSError, SyntaxError, ValueError):
+    except (OSError, SyntaxError, TypeError, ValueError, struct.error):
+        # Pillow raises TypeError or struct.error for damaged Exif data.
         raise InvalidImageError("The file is not a complete JPEG, PNG or WebP image.") from None
     image.thumbnail((MAX_STORED_SIDE, MAX_STORED_SIDE))
     output = BytesIO()

@@ -22,6 +22,15 @@ def test_published_article_reaches_the_api(console, client):
     assert client.get("/articles/sizes").json()["body"][0]["type"] == "heading"
 
 
+def test_form_opened_late_in_a_session_can_be_submitted(console, client, clock):
+    while console.is_signed_in():
+        clock.advance(hours=1)
+
+    submit_article(console, "publish")
+
+    assert len(list_published(client)) == 1
+
+
 def test_draft_is_listed_in_the_console_only(console, client):
     submit_article(console, "save")
 

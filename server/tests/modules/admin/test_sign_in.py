@@ -103,6 +103,12 @@ def test_session_expires(console, clock):
     assert not console.is_signed_in()
 
 
+def test_expired_session_submits_no_form(console, clock):
+    clock.now += SESSION_LIFETIME
+
+    assert get_console_path(console.submit("/releases/new")) == "/sign-in"
+
+
 def test_sign_out_ends_the_session(console):
     console.submit("/sign-out")
 
