@@ -93,6 +93,34 @@ test('shows no error when the user cancels at the provider', async ({ app, page 
   await expect(page.getByText("We couldn't sign you in")).toBeHidden();
 });
 
+test("asks before it signs in with another address's link", async ({ app, backend, page }) => {
+  await app.open('sign-in');
+  await requestSignInMail(page, backend, EMAIL);
+  await app.callApi('POST', '/auth/email-link', { email: 'sam@example.com' });
+
+  await app.openLink((await readSignInMail(backend, 'sam@example.com')).appLink);
+
+  await expect(page.getByText('Sign in on this phone?')).toBeVisible();
+});
+
+test('restores an account without For you choices on a first launch', async ({
+  app,
+  backend,
+  createApp,
+}) => {
+  const preferences = { category: null, brands: [], size: null, clothingSize: null, country: 'FR' };
+  await app.open('sign-in', { preferences });
+  await signInWithEmailCode(app.page, backend, EMAIL);
+
+  const newPhone = await createApp();
+  await newPhone.open('', { isFirstLaunch: true });
+  await newPhone.page.getByRole('button', { name: /Sign in/ }).click();
+  await signInWithEmailCode(newPhone.page, backend, EMAIL);
+  await openTab(newPhone.page, 'Account');
+
+  await expect(newPhone.page.getByRole('button', { name: /country.*France/ })).toBeVisible();
+});
+
 test('resends an expired link', async ({ app, backend, page }) => {
   await app.open('sign-in');
   const { appLink } = await requestSignInMail(page, backend, EMAIL);

@@ -37,9 +37,10 @@ describeVariants(() => {
     await capture('card-pending');
 
     await restoreMerge();
-    await page.route('**/auth/merge', (route) =>
-      route.fulfill({ json: { droppedSavedItemCount: 7, droppedAlertCount: 0 } }),
-    );
+    await page.route('**/auth/merge', async (route) => {
+      const json = { droppedSavedItemCount: 7, droppedAlertCount: 0 };
+      await route.fulfill({ response: await route.fetch(), json });
+    });
     await pressButton(t('retry'));
     await expect(page.getByText(t('auth:merge.title'))).toBeVisible();
     await capture('merge-notice');
