@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from lowtop.modules.alerts.baselines import reset_baselines
 from lowtop.modules.alerts.models import Alert, AlertState
-from lowtop.modules.alerts.service import MAX_ALERT_COUNT, delete_alerts
+from lowtop.modules.alerts.service import MAX_ALERT_COUNT, delete_alerts, get_default_channel
 from lowtop.modules.notifications.channels import resume_waiting_notifications
 from lowtop.modules.notifications.models import Notification
 from lowtop.modules.users.models import Channel, PushRegistration, User
@@ -37,7 +37,12 @@ def merge_alerts(session: Session, source: User, target: User, now: datetime) ->
             ids_by_key[key] = alert.id
     kept_ids = list(ids_by_key.values())[:MAX_ALERT_COUNT]
     delete_alerts(session, Alert.id.in_({alert.id for alert in alerts}.difference(kept_ids)))
-    for model in (Alert, Notification, PushRegistration):
+    session.execute(
+        update(Alert)
+        .where(Alert.user_id == source.id)
+        .values(user_id=target.id, channel=get_default_channel(target))
+    )
+    for model in (Notification, PushRegistration):
         session.execute(update(model).where(model.user_id == source.id).values(user_id=target.id))
     resume_waiting_notifications(session, target, now)
     return len(ids_by_key) - len(kept_ids)

@@ -48,6 +48,9 @@ BECAME_AVAILABLE = and_(
         OfferSizeChange.previous_status == StockStatus.SOLD_OUT,
     ),
 )
+HAS_IMPROVED = or_(
+    OfferSizeChange.price_cents < OfferSizeChange.previous_price_cents, BECAME_AVAILABLE
+)
 
 
 def build_max_price(baseline_cents: Expression, percentage: Expression | int) -> ColumnElement[int]:
@@ -66,7 +69,7 @@ def build_display_baseline(currency: Expression) -> ColumnElement[int]:
 def build_price_condition(
     offer: FromClause, country: Expression, fired_at: SQLColumnExpression[datetime]
 ) -> ColumnElement[bool]:
-    """Whether `offer`, a row of `select_best_offer`, meets the alert's threshold."""
+    """Whether `offer`, from `select_best_offer` or `select_changed_offer`, meets the threshold."""
     # In one currency the rate cancels out, and converting would only add rounding.
     is_below_baseline = case(
         (
@@ -86,13 +89,13 @@ def build_price_condition(
     )
 
 
-def select_restocked_offer(
+def select_changed_offer(
     product_id: Expression,
     size_keys: Expression,
     country: Expression,
-    is_restocked: ColumnElement[bool],
+    is_changed: ColumnElement[bool],
 ) -> Query:
-    """At most one row: the best available `OfferSize` for which `is_restocked` holds."""
+    """At most one row: the best available `OfferSize` for which `is_changed` holds."""
     offer = select_shop_offers(product_id, country, NOW)
     display_price = build_converted_cents(OfferSize.price_cents, offer.c.rate)
     return (
@@ -101,15 +104,14 @@ def select_restocked_offer(
             OfferSize.url,
             offer.c.shop_name,
             offer.c.shop_currency,
+            OfferSize.price_cents.label("shop_price_cents"),
             func.coalesce(display_price, OfferSize.price_cents).label("price_cents"),
             case((offer.c.rate.is_(None), offer.c.shop_currency), else_=offer.c.currency).label(
                 "currency"
             ),
         )
         .join_from(offer, OfferSize, OfferSize.offer_id == offer.c.offer_id)
-        .where(
-            OfferSize.is_available, build_size_filter(OfferSize.size_key, size_keys), is_restocked
-        )
+        .where(OfferSize.is_available, build_size_filter(OfferSize.size_key, size_keys), is_changed)
         .order_by(*build_ranking_order(offer, OfferSize.price_cents), OfferSize.size_key)
         .limit(ONE)
         .correlate_except(offer, OfferSize)

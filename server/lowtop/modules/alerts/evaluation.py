@@ -23,9 +23,10 @@ from sqlalchemy.orm import Session, aliased
 from lowtop.modules.alerts.baselines import BATCH_BASELINES_UPDATE
 from lowtop.modules.alerts.conditions import (
     BECAME_AVAILABLE,
+    HAS_IMPROVED,
     build_display_baseline,
     build_price_condition,
-    select_restocked_offer,
+    select_changed_offer,
 )
 from lowtop.modules.alerts.models import Alert, AlertState
 from lowtop.modules.alerts.outbox import build_firing_statement
@@ -85,13 +86,12 @@ def select_alert_groups(alert_type: AlertType, change_filter: ColumnElement[bool
 
 
 def build_price_firing() -> Insert:
-    has_fallen = OfferSizeChange.price_cents < OfferSizeChange.previous_price_cents
     shop_currency = select(Shop.currency).where(Shop.id == SHOP_ID).scalar_subquery()
     # A cheap necessary condition, which spares most alerts the best-price look-up.
     may_fire = or_(
         Alert.baseline_currency != shop_currency, OfferSizeChange.price_cents < Alert.baseline_cents
     )
-    group = select_alert_groups(AlertType.PRICE_DROP, (has_fallen | BECAME_AVAILABLE) & may_fire)
+    group = select_alert_groups(AlertType.PRICE_DROP, HAS_IMPROVED & may_fire)
     best = select_best_offer(group.c.product_id, group.c.size_keys, group.c.country).lateral()
     offer = (
         select(func.unnest(group.c.alert_ids).label("alert_id"), group.c.country, best)
@@ -144,7 +144,7 @@ def build_restock_firing() -> Insert:
             ~build_other_stock_condition(group),
         ),
     )
-    restocked = select_restocked_offer(
+    restocked = select_changed_offer(
         group.c.product_id, group.c.size_keys, group.c.country, is_restock
     ).lateral()
     offer = (

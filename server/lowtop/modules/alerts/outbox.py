@@ -13,6 +13,7 @@ from sqlalchemy import (
     Uuid,
     any_,
     case,
+    func,
     literal,
     select,
     update,
@@ -55,7 +56,11 @@ def build_firing_statement(matching_alerts: Update, **offer_values: ColumnElemen
     return statement.on_conflict_do_update(
         index_elements=[Notification.alert_id],
         index_where=IS_UNDELIVERED,
-        set_={name: statement.excluded[name] for name in [*offer_values, "fired_at"]},
+        set_={
+            **{name: statement.excluded[name] for name in [*offer_values, "fired_at"]},
+            # Ingests can commit out of order, and the recheck reads the changes since `created_at`.
+            "created_at": func.least(Notification.created_at, statement.excluded.created_at),
+        },
     )
 
 

@@ -55,6 +55,7 @@ class DeletedAlert(AlertInput):
     state: AlertState
     baseline: Baseline | None
     created_at: AwareDatetime
+    last_fired_at: AwareDatetime | None = None
 
 
 class AlertResponse(ApiModel):

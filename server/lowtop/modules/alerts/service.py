@@ -76,9 +76,12 @@ def replace_alert(
 
 
 def restore_alert(session: Session, user: User, values: DeletedAlert, now: datetime) -> Alert:
-    """Undo a deletion. Unlike creation, this keeps the baseline and the paused state."""
+    """Undo a deletion. Unlike creation, this keeps the baseline, cooldown and paused state."""
     alert = write_alert(session, user, get_product(session, values.product_id), values, now)
     alert.created_at = min(max(values.created_at, user.created_at), now)
+    if values.last_fired_at:
+        alert.last_fired_at = min(max(values.last_fired_at, alert.created_at), now)
+        alert.last_delivered_at = alert.last_fired_at
     if values.baseline and alert.threshold:
         alert.baseline_cents = values.baseline.cents
         alert.baseline_currency = values.baseline.currency
@@ -109,11 +112,18 @@ def delete_alerts(session: Session, alert_filter: ColumnElement[bool]) -> None:
     session.execute(delete(Alert).where(alert_filter))
 
 
+def get_default_channel(user: User) -> Channel:
+    """The preferred channel, or push without an address: a preference can outlive a sign-in."""
+    return user.channel if user.email else Channel.PUSH
+
+
 def set_channel(session: Session, user: User, channel: Channel) -> None:
     """Make `channel` the user's preference and the channel of all of their alerts."""
     user.channel = channel
     session.flush()
-    session.execute(update(Alert).where(Alert.user_id == user.id).values(channel=channel))
+    session.execute(
+        update(Alert).where(Alert.user_id == user.id).values(channel=get_default_channel(user))
+    )
     if channel == Channel.EMAIL:
         set_email_opt_out(session, user, is_opted_out=False)
 
@@ -148,7 +158,7 @@ def write_alert(
     else:
         dismiss_notifications(session, Alert.id == alert.id)
     alert.threshold = values.threshold
-    alert.channel = values.channel or user.channel
+    alert.channel = values.channel or get_default_channel(user)
     alert.state = AlertState.ACTIVE
     alert.baseline_cents = alert.baseline_currency = None
     alert.is_rearmed = False

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, func, text
+from sqlalchemy import BigInteger, ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lowtop.modules.users.models import Channel
@@ -48,11 +48,12 @@ class Notification(Base):
     # The offer. All null for a release that no shop sells yet.
     shop_name: Mapped[str | None]
     shop_currency: Mapped[str | None]
-    price_cents: Mapped[int | None]
+    # Both prices are converted, so they can exceed the integer range of a shop's price.
+    price_cents: Mapped[int | None] = mapped_column(BigInteger)
     # The user's display currency, or `shop_currency` when there is no recent exchange rate.
     currency: Mapped[str | None]
     # A price alert's baseline, in `currency`.
-    old_price_cents: Mapped[int | None]
+    old_price_cents: Mapped[int | None] = mapped_column(BigInteger)
 
     # The first and the latest of the firings that this row combines.
     created_at: Mapped[datetime]

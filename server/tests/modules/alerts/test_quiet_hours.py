@@ -118,3 +118,27 @@ def test_held_push_of_a_stopped_alert_stays_in_the_app(
     phone.send_request(method, f"/alerts/{phone.get_alert()['id']}", body)
     run_morning_tasks()
     assert (gateway.messages, phone.list_notified_prices()) == ([], [9000])
+
+
+@pytest.mark.parametrize(("later_price", "expected_prices"), [(10000, []), (9000, [8400])])
+def test_exchange_rate_move_does_not_replace_a_held_drop(
+    phone, set_prices, run_morning_tasks, factory, later_price, expected_prices
+):
+    factory.set_rates(GBP=0.8)
+    set_prices(8400, shop=factory.create_shop(currency="GBP"))
+    set_prices(9000, later_price)
+    factory.set_rates(GBP=1)
+    run_morning_tasks()
+    assert phone.list_notified_prices() == expected_prices
+
+
+def test_held_drop_is_replaced_by_a_later_drop_at_another_shop(
+    phone, set_prices, run_morning_tasks, factory
+):
+    other_shop = factory.create_shop("norte")
+    set_prices(11000, shop=other_shop)
+    set_prices(9000)
+    set_prices(9500, shop=other_shop)
+    set_prices(10000)
+    run_morning_tasks()
+    assert phone.list_notified_prices() == [9500]

@@ -93,3 +93,17 @@ def test_any_size_alert_fires_once_for_several_new_sizes(phone, set_prices, inge
     phone.create_alert(size=None, type="restock")
     ingest({"44": 9500, "45": 9000})
     assert phone.list_notified_prices() == [9000]
+
+
+def test_restock_of_an_ingest_that_commits_out_of_order_is_delivered(
+    phone, ingest, set_prices, known_shop, clock
+):
+    phone.create_alert(size="43", type="restock")
+    ingest({"43": SOLD_OUT}, known_shop)
+    clock.advance(minutes=5)
+    ingest({"43": 9000})
+    clock.advance(minutes=-3)
+    ingest({"43": 9500}, known_shop)
+    clock.advance(minutes=3)
+    set_prices(SOLD_OUT, size_key="43")
+    assert phone.list_notified_prices() == [9500]

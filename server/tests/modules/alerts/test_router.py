@@ -108,3 +108,33 @@ def test_product_merge_moves_alerts_without_duplicates(phone, product, factory, 
     service.move_to_product(session, product.id, target.id)
     session.commit()
     assert [alert["productId"] for alert in phone.list_alerts()] == [str(target.id)] * 2
+
+
+def test_restored_restock_alert_keeps_its_cooldown(phone, set_prices):
+    phone.create_alert(type="restock")
+    set_prices((10000, "sold_out"), 10000)
+    alert = phone.get_alert()
+    phone.send_request("DELETE", f"/alerts/{alert['id']}")
+    phone.send_request("POST", "/alerts/restore", alert)
+    set_prices((10000, "sold_out"), 10000)
+    assert len(phone.list_notifications()) == 1
+
+
+def test_largest_restored_baseline_does_not_fail_an_ingest(
+    phone, create_phone, set_prices, factory
+):
+    factory.set_rates(GBP=0.8)
+    phone.create_alert()
+    other_phone = create_phone()
+    baseline = {"cents": 2**31 - 1, "currency": "GBP", "isRearmed": False}
+    alert = other_phone.create_alert() | {"baseline": baseline}
+    other_phone.send_request("POST", "/alerts/restore", alert).raise_for_status()
+    set_prices(9000)
+    assert phone.list_notified_prices() == [9000]
+
+
+def test_alerts_stay_on_push_while_the_user_has_no_address(phone):
+    phone.create_alert()
+    phone.update_preferences(channel="email")
+    phone.create_alert(type="restock")
+    assert [alert["channel"] for alert in phone.list_alerts()] == ["push", "push"]
