@@ -40,7 +40,7 @@ def read_reference_rates(path: Path) -> dict[str, ReferenceRate]:
     cells = _read_xml_cells(path, text) if text.startswith("<") else _read_csv_cells(path)
     rates: dict[str, ReferenceRate] = {}
     for cell in cells:
-        if cell.rate_text.upper() in MISSING_RATES:
+        if cell.rate_text.upper() in MISSING_RATES or cell.currency.upper() == "EUR":
             continue
         try:
             currency = normalize_currency(cell.currency)

@@ -54,6 +54,7 @@ def test_each_form_gives_the_latest_rates(read_rates, content):
         (b"Date,USD\n2027-03-09,0\n", "line 2: rate '0'"),
         (b"Date,USD\n2027-03-09,1,085\n", "line 2: more cells"),
         (b"Date,Dollar\n2027-03-09,1.085\n", "no exchange rates"),
+        (b"Date,EUR\n2027-03-09,1\n", "no exchange rates"),
         (b"Date,USD\n", "no exchange rates"),
         (b"USD,GBP\n1,2\n", "no header row"),
         (DAILY_CSV.decode().encode("utf-16"), "save it as UTF-8"),
