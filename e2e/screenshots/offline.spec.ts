@@ -13,6 +13,12 @@ describeVariants(() => {
       .getByTestId('product-screen')
       .getByRole('button', { name: t('retry') });
 
+    const stopStalling = await app.stallRequests(/^\/products\//);
+    await app.restart(productLink);
+    await expect(page.getByText(t('product:best.updating'))).toBeVisible();
+    await capture('updating');
+    await stopStalling();
+
     const stopFailing = await app.failRequests(/^\/products\//);
     await app.restart(productLink);
     await expect(retryButton).toBeVisible();
