@@ -13,9 +13,9 @@ beforeEach(() => stubAlertsApi([buildAlert()]));
 test.each<[Partial<Alert>, string]>([
   [{ threshold: 'any', maxPriceCents: 9494 }, 'EU 42 · below €94.95'],
   [{ isConverted: true }, 'EU 42 · ≈ €85.45 or less'],
-  [{ threshold: 'low90', channel: 'email' }, 'EU 42 · at its 90-day low · by e-mail'],
+  [{ threshold: 'low90', channel: 'email' }, 'EU 42 · when at a 90-day low · by e-mail'],
   [{ maxPriceCents: null }, 'EU 42 · waiting for a first price'],
-  [{ type: 'restock', size: null, sizeLabels: null }, 'Any size · back in stock'],
+  [{ type: 'restock', size: null, sizeLabels: null }, 'Any size · when back in stock'],
   [
     { type: 'release', product: buildProductSummary({ releaseDate: '2027-01-23' }) },
     'Release · Sat 23 Jan, 09:00',

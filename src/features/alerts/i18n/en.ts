@@ -79,8 +79,8 @@ export const en = {
   },
   row: {
     edit: 'Edit alert: {{name}}, {{description}}',
-    restock: 'back in stock',
-    low90: 'at its 90-day low',
+    restock: 'when back in stock',
+    low90: 'when at a 90-day low',
     noBaseline: 'waiting for a first price',
     release: 'Release · {{date}}, 09:00',
     released: 'Released · {{date}}',

@@ -84,7 +84,7 @@ export const es: Translation<typeof en> = {
   row: {
     edit: 'Editar alerta: {{name}}, {{description}}',
     restock: 'cuando haya stock',
-    low90: 'en su mínimo de 90 días',
+    low90: 'cuando esté en su mínimo de 90 días',
     noBaseline: 'esperando el primer precio',
     release: 'Lanzamiento · {{date}}, 09:00',
     released: 'Ya salió · {{date}}',
