@@ -92,9 +92,13 @@ def test_reissue_with_the_same_barcode_and_name_adds_its_code(feeds, ingest_shop
         (build_jacket(), build_jacket()),
         (build_jacket(mpn="101700201"), build_jacket(mpn="101700201")),
         (build_jacket(mpn="PK-100"), build_jacket(mpn="PK-100", color="Red")),
+        (build_jacket(mpn="PK-100"), build_jacket(mpn="PK-100", title="Blazer")),
+        (
+            build_jacket(mpn="PK-100", color="Black / White"),
+            build_jacket(mpn="PK-100", color="Black / Red"),
+        ),
         (build_jacket(gtin=BARCODE), build_jacket(gtin=BARCODE, brand="Prada")),
     ],
-    ids=["code", "brand", "one-code", "no-code", "internal-id", "model-code", "barcode-brand"],
 )
 def test_rows_without_proof_of_identity_stay_apart(feeds, ingest_shops, first, second):
     ingest_shops(first, second)
@@ -238,6 +242,12 @@ def test_imported_chart_is_assigned_and_corrects_sizes(feeds, shop, context, ses
 
     assert feeds.get_product().size_chart_id == "saucony:men"
     assert feeds.ingest(shop, *rows).changed_count == 0
+
+
+def test_eu_size_under_a_us_size_system_is_accepted(feeds, shop):
+    feeds.ingest(shop, build_row(size="42", size_system="US"))
+
+    assert feeds.get_prices(shop) == {"42": 10000}
 
 
 def test_youth_size_selects_the_kids_chart(feeds, shop):

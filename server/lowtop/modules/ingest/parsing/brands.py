@@ -4,13 +4,14 @@ import re
 import string
 from functools import lru_cache
 
+from lowtop.modules.ingest.parsing.shoe_models import find_model_brand
 from lowtop.modules.ingest.parsing.text import build_text_key, split_words
 
 # A value that starts with a name or an alias, such as `adidas Originals`, is that brand.
 _ALIASES_BY_BRAND: dict[str, tuple[str, ...]] = {
     "Jordan": ("Air Jordan", "Nike Jordan", "Nike Air Jordan"),
     "Nike": ("NikeLab",),
-    "adidas": (),
+    "adidas": ("Yeezy",),
     "New Balance": ("NewBalance", "NB"),
     "ASICS": ("AsicsTiger",),
     "Puma": (),
@@ -26,15 +27,32 @@ _ALIASES_BY_BRAND: dict[str, tuple[str, ...]] = {
     "Diadora": (),
     "Karhu": (),
     "Autry": (),
+    "Brooks": (),
+    "Skechers": (),
+    "Merrell": (),
+    "K-Swiss": ("KSwiss",),
+    "Fila": (),
+    "Superga": (),
+    "Timberland": (),
+    "Clarks": (),
+    "Birkenstock": (),
+    "Crocs": (),
+    "UGG": (),
     "Under Armour": ("UnderArmour", "Under Armor"),
     "Onitsuka Tiger": (),
     "Dr. Martens": ("Doc Martens",),
     "The North Face": ("North Face", "TNF"),
     "Carhartt WIP": ("Carhartt Work in Progress",),
+    "Brooks Brothers": (),
+    "Lacoste": (),
     "Stüssy": (),
     "Levi's": ("Levi Strauss",),
 }
-_CLOTHING_BRANDS = frozenset(["The North Face", "Carhartt WIP", "Stüssy", "Levi's"])
+_CLOTHING_BRANDS = frozenset(
+    ["The North Face", "Carhartt WIP", "Brooks Brothers", "Lacoste", "Stüssy", "Levi's"]
+)
+# These aliases are part of a model's name.
+_MODEL_ALIASES = frozenset(["On Cloud", "Yeezy"])
 # These are also ordinary words or initials: they count only as the whole value.
 _EXACT_ONLY_NAMES = frozenset(["on", "nb", "tnf"])
 _NO_BRAND_KEYS = frozenset(["", "unbranded", "nobrand", "generic", "other", "default"])
@@ -51,16 +69,19 @@ _KNOWN_NAME = re.compile(
 )
 
 
-def resolve_brand(value: str, title: str, shop_name: str) -> str:
+def resolve_brand(value: str, title: str, shop_name: str, *, has_shoe_size: bool = False) -> str:
     """Return the canonical brand of a row, or the empty string if it has none.
 
-    If `value` is empty or names the shop itself, a known brand in `title` takes precedence.
+    If `value` is empty or names the shop itself, a known brand or shoe model in `title` takes
+    precedence.
     """
     brand = _find_known_brand(value)
     key = build_text_key(value)
     if not brand and (key in _NO_BRAND_KEYS or _is_shop_name(value, shop_name)):
         match = _KNOWN_NAME.search(" ".join(split_words(title)))
         brand = _BRAND_BY_NAME[match[1] or match[2]] if match else ""
+        if not brand and has_shoe_size:
+            brand = find_model_brand(title)
     if brand == "Nike" and _JORDAN_MODEL.search(title):
         return "Jordan"
     if brand or key in _NO_BRAND_KEYS:
@@ -82,7 +103,8 @@ def get_brand_names(brand: str) -> tuple[str, ...]:
     """Return the spellings by which a title can name `brand`."""
     if brand == "Jordan":
         return ("Nike",)
-    return (brand, *(name for name in _ALIASES_BY_BRAND.get(brand, ()) if name != "On Cloud"))
+    aliases = _ALIASES_BY_BRAND.get(brand, ())
+    return (brand, *(name for name in aliases if name not in _MODEL_ALIASES))
 
 
 @lru_cache(maxsize=4096)

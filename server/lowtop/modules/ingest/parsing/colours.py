@@ -35,6 +35,12 @@ def are_colours_contradictory(first: str, second: str) -> bool:
     return bool(first_families and second_families) and first_families.isdisjoint(second_families)
 
 
+def are_colours_nested(first: str, second: str) -> bool:
+    """Whether one colourway has every colour family of the other, as `Black / Red` has `Red`."""
+    first_families, second_families = _find_families(first), _find_families(second)
+    return first_families <= second_families or second_families <= first_families
+
+
 def split_trailing_colours(name: str) -> tuple[str, str]:
     """Split `Dunk Low White/Black` into `Dunk Low` and `White/Black`."""
     words = name.split()

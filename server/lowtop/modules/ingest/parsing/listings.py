@@ -10,6 +10,7 @@ from lowtop.modules.ingest.errors import IssueCode, RowRejectedError, quote_valu
 from lowtop.modules.ingest.parsing.brands import resolve_brand
 from lowtop.modules.ingest.parsing.categories import parse_category
 from lowtop.modules.ingest.parsing.gender import parse_gender
+from lowtop.modules.ingest.parsing.size_labels import SizeKind
 from lowtop.modules.ingest.parsing.style_codes import parse_style_codes, remove_style_codes
 from lowtop.modules.ingest.parsing.text import clean_text, parse_url
 from lowtop.modules.ingest.parsing.titles import parse_title
@@ -47,8 +48,7 @@ def parse_listing(
     tags: str,
     image: str,
     group_id: str,
-    has_letter_size: bool,
-    has_kids_size: bool,
+    size_kind: SizeKind,
 ) -> Listing:
     """Parse the row's raw values. Raises `RowRejectedError` for a product that is not listed."""
     title = clean_text(title)[: limits.MAX_TITLE_LENGTH]
@@ -60,24 +60,24 @@ def parse_listing(
         raise RowRejectedError(
             IssueCode.PLACEHOLDER, f"The shop marks {quote_value(title)} as a placeholder."
         )
-    brand = resolve_brand(clean_text(brand)[: limits.MAX_BRAND_LENGTH], title, shop_name)
-    parsed_category = parse_category(
-        title, brand, product_type, category, tags, has_letter_size=has_letter_size
-    )
+    brand = clean_text(brand)[: limits.MAX_BRAND_LENGTH]
+    brand = resolve_brand(brand, title, shop_name, has_shoe_size=size_kind.is_shoe)
+    parsed_category = parse_category(title, brand, product_type, category, tags, size_kind)
     if parsed_category is None:
         raise RowRejectedError(
             IssueCode.OUT_OF_SCOPE,
             f"{quote_value(product_type or category or title)} is neither footwear nor clothing.",
         )
-    if has_kids_size and parsed_category == Category.SNEAKERS:
+    if size_kind == SizeKind.KIDS_SHOE and parsed_category == Category.SNEAKERS:
         parsed_gender: Gender | None = Gender.KIDS
     else:
         parsed_gender = parse_gender(
             title, clean_text(gender), clean_text(age_group), product_type, tags, category
         )
     # The first tag of a Shopify row is its handle, which outranks the other tags.
+    handle, _, other_tags = tags.partition(",")
     codes, is_verified = parse_style_codes(
-        brand, clean_text(style_code), (clean_text(sku), title, *tags.split(",", 1))
+        brand, clean_text(style_code), (clean_text(sku), title, handle), other_tags
     )
     name = parse_title(remove_style_codes(title, codes).strip() or title, brand, colourway)
     image_url = parse_url(image)

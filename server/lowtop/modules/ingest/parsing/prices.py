@@ -15,6 +15,7 @@ from lowtop.shared.money import convert_to_cents
 _CURRENCIES_BY_SYMBOL = {
     "€": {"EUR"},
     "EURO": {"EUR"},
+    "EUROS": {"EUR"},
     "£": {"GBP"},
     "$": {"USD", "CAD", "AUD", "NZD", "SGD", "HKD", "MXN"},
     "US$": {"USD"},
@@ -29,6 +30,8 @@ _CURRENCIES_BY_SYMBOL = {
     "FR": {"CHF"},
 }
 _PRICE = re.compile(r"([^\d\s.,+(-]{0,4})\.? ?(\d[\d .,'’]*?)(?:[.,][-–]{1,2})? ?([^\d.,]{0,6})\.?")
+# As French shops write it: `119€95`.
+_EURO_AS_SEPARATOR = re.compile(r"(?<=\d)€(\d\d)$")
 _GROUPED_INTEGER = re.compile(r"\d+|[1-9]\d{0,2}([ .,'’])\d{3}(?:\1\d{3})*")
 _AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 
@@ -40,7 +43,7 @@ def parse_price(value: str, currency: str, locale: str | None = None) -> int:
     Raises `RowRejectedError` if `value` is not a price, names another currency, or is a number
     such as `1.150` and `locale` is None.
     """
-    text = unicodedata.normalize("NFKC", clean_text(value))
+    text = _EURO_AS_SEPARATOR.sub(r",\1€", unicodedata.normalize("NFKC", clean_text(value)))
     match = _PRICE.fullmatch(text) if len(text) <= 40 else None
     if match is None:
         raise _build_invalid_price_error(value)

@@ -14,15 +14,14 @@ from lowtop.modules.ingest.parsing.dates import parse_date, parse_period
 from lowtop.modules.ingest.parsing.delivery import parse_delivery_costs
 from lowtop.modules.ingest.parsing.listings import Listing, parse_listing
 from lowtop.modules.ingest.parsing.prices import check_currency, parse_price
+from lowtop.modules.ingest.parsing.size_labels import SizeKind, parse_size_label
 from lowtop.modules.ingest.parsing.stock import parse_availability
 from lowtop.modules.ingest.parsing.style_codes import remove_size_suffix
 from lowtop.modules.ingest.parsing.text import clean_text, parse_url
 from lowtop.modules.ingest.readers.rows import FeedRow, MalformedRow, RawRow
-from lowtop.modules.sizes.parser import has_kids_marker
-from lowtop.modules.sizes.values import normalize_text, parse_letter_size
 
 _NOT_NEW = re.compile(r"\s*(used|refurbished|pre-?owned|second[ -]hand)", re.IGNORECASE)
-_BARE_NUMBER = re.compile(r"\d[\d .,/½⅓⅔]*")
+_DIGIT = re.compile(r"\d")
 
 
 class ParsedRow(NamedTuple):
@@ -86,10 +85,10 @@ class RowParser:
             chunk.add_issue(row.row_number, IssueCode.NOT_NEW, message, is_rejected=True)
             return
         url = parse_url(row.link)
-        size_label, has_letter_size, has_kids_size = _parse_size(row.size, row.size_system)
+        size_label, size_kind = parse_size_label(row.size, row.size_system)
         listing_key = status = None
         try:
-            listing = self._parse_listing(row, has_letter_size, has_kids_size)
+            listing = self._parse_listing(row, size_kind)
             listing_key = listing.listing_key
             chunk.listings.setdefault(listing_key, listing)
             availability = parse_availability(row.availability, row.in_stock, row.quantity)
@@ -121,7 +120,7 @@ class RowParser:
             )
         )
 
-    def _parse_listing(self, row: RawRow, has_letter_size: bool, has_kids_size: bool) -> Listing:
+    def _parse_listing(self, row: RawRow, size_kind: SizeKind) -> Listing:
         size = row.size.strip()
         return parse_listing(
             self.shop_name,
@@ -137,8 +136,7 @@ class RowParser:
             row.tags,
             row.image,
             row.group_id,
-            has_letter_size,
-            has_kids_size,
+            size_kind,
         )
 
     def _parse_price(self, row: RawRow, chunk: ParsedChunk) -> int:
@@ -148,13 +146,14 @@ class RowParser:
         price = parse_price(row.price, self.currency, self.locale)
         if price == 0:
             raise RowRejectedError(IssueCode.INVALID_PRICE, "The price is zero.")
-        if not row.sale_price or not clean_text(row.sale_price):
+        # Feed templates write the currency even if there is no sale price.
+        if not row.sale_price or not _DIGIT.search(row.sale_price):
             return price
         sale_price = parse_price(row.sale_price, self.currency, self.locale)
         return sale_price if 0 < sale_price < price and self._is_sale_active(row, chunk) else price
 
     def _is_sale_active(self, row: RawRow, chunk: ParsedChunk) -> bool:
-        if not row.sale_period or not clean_text(row.sale_period):
+        if not row.sale_period or not clean_text(row.sale_period).strip("/ "):
             return True
         period = parse_period(row.sale_period)
         if period is None:
@@ -202,16 +201,6 @@ def _add_malformed_row(row: MalformedRow, chunk: ParsedChunk) -> None:
     # The link cannot be told from the image URLs, so each is staged.
     chunk.rows += [ParsedRow(row.row_number, None, barcode, url) for url in urls[:5] or [None]]
     chunk.add_issue(row.row_number, IssueCode.MALFORMED_ROW, row.message, is_rejected=True)
-
-
-@lru_cache(maxsize=4096)
-def _parse_size(size: str, size_system: str) -> tuple[str, bool, bool]:
-    """Return the label with its system, and whether it is a letter size and a child's size."""
-    label = clean_text(size)
-    if _BARE_NUMBER.fullmatch(label):
-        label = f"{clean_text(size_system)} {label}".strip()
-    label = label[: limits.MAX_SIZE_LABEL_LENGTH]
-    return label, parse_letter_size(normalize_text(label)) is not None, has_kids_marker(label)
 
 
 @lru_cache(maxsize=1024)

@@ -27,12 +27,15 @@ class Availability(Enum):
 
 _WORDS_BY_STATUS = {
     Availability.IN_STOCK: "instock available availablefororder onlineonly true yes y "
-    "disponible enstock auflager verfugbar lieferbar",
+    "si ja oui disponible disponibile enstock auflager verfugbar lieferbar opvoorraad "
+    "left onlyleft",
     Availability.LOW: "limitedavailability limited limitedstock low lowstock lowinstock fewleft "
     "ultimasunidades",
-    Availability.PREORDER: "preorder presale",
+    Availability.PREORDER: "preorder presale preventa vorbestellt precommande",
     Availability.SOLD_OUT: "outofstock soldout backorder onbackorder unavailable notavailable "
-    "notinstock nostock discontinued instoreonly oos false no n agotado ausverkauft epuise",
+    "notinstock nostock discontinued instoreonly oos false no n nein non agotado sinstock "
+    "nodisponible ausverkauft nichtauflager nichtlieferbar nichtverfugbar epuise rupturedestock "
+    "nondisponible indisponible nondisponibile esaurito nietopvoorraad",
 }
 _STATUS_BY_WORD = {
     word: status for status, words in _WORDS_BY_STATUS.items() for word in words.split()
@@ -60,7 +63,12 @@ def _parse_status(value: str) -> Availability | None:
     """Parse a word, a schema.org URL, or a number, of which 1 is the flag for in stock."""
     if match := _QUANTITY.fullmatch(value.strip()):
         return Availability.IN_STOCK if int(match[1]) == 1 else _parse_quantity(value)
-    return _STATUS_BY_WORD.get(build_text_key(value[:100].rpartition("schema.org/")[2]))
+    text = value[:100].rpartition("schema.org/")[2]
+    status = _STATUS_BY_WORD.get(build_text_key(_QUANTITY.sub("", text)))
+    # As in `3 in stock`.
+    if status is Availability.IN_STOCK and (match := _QUANTITY.search(text)):
+        return _parse_quantity(match[0].lstrip("-"))
+    return status
 
 
 def _parse_quantity(value: str) -> Availability | None:

@@ -16,7 +16,8 @@ _SEPARATOR = r"[-_. ]?"
 # are joined with a hyphen.
 _SHAPES = {
     "nike": rf"([A-Z]{{2}}\d{{4}}|\d{{6}}){_SEPARATOR}(\d{{3}})",
-    "adidas": r"([A-Z]{2}\d{4}|[A-Z]\d{5})",
+    # `ZX8000` and `SL7600` are models.
+    "adidas": r"(?!ZX|SL)([A-Z]{2}\d{4}|[A-Z]\d{5})",
     "asics": rf"(\d{{4}}[A-Z]\d{{3}}){_SEPARATOR}(\d{{3}})",
     "puma": rf"(\d{{6}}){_SEPARATOR}(\d{{2}})",
     "vans": r"(VN0[A-Z0-9]{8})1?",
@@ -34,8 +35,11 @@ _PATTERNS = {
     brand_key: re.compile(rf"(?<![A-Z0-9]){_OPTIONAL_SHOP_PREFIX}{shape}(?![A-Z0-9])")
     for brand_key, shape in _SHAPES.items()
 }
-# Season names and dates in tags can have the shape of a code.
-_SEASON_OR_NUMBER = re.compile(r"\b(?:(?:SS|FW|AW|HO|SP|SU|FA)20\d\d|\d{8,})\b")
+# Without its colour number, a code is that of all colourways of a model.
+_MODEL_CODES = {"nike": re.compile(r"[A-Z]{2}\d{4}"), "asics": re.compile(r"\d{4}[A-Z]\d{3}")}
+_INTERNAL_ID = re.compile(r"(?:SKU|ART|REF|ITEM|ID|PROD)[-_. #]?\d+")
+# Seasons, campaigns and dates, such as `FW2024` and `EURO2024`, can have the shape of a code.
+_YEAR_OR_NUMBER = re.compile(r"\b(?:[A-Z]+20[1-3]\d(?![-_. ]\d{3}\b)|\d{8,})\b")
 # Also as a spreadsheet formats it: `101700201.0`, `101,700,201` or `1.017E+08`.
 _NUMBER = re.compile(r"\d+(?:\.0+)?|\d{1,3}(?:[., ]\d{3})+|\d[.,]\d+E\+?\d+")
 _SIZE_LEAD_IN = re.compile(
@@ -51,8 +55,10 @@ class StyleCodes(NamedTuple):
     is_verified: bool = False
 
 
-def parse_style_codes(brand: str, value: str, other_texts: Iterable[str] = ()) -> StyleCodes:
-    """Return the codes in the style code field `value`, else the code in one of `other_texts`."""
+def parse_style_codes(
+    brand: str, value: str, other_texts: Iterable[str] = (), tags: str = ""
+) -> StyleCodes:
+    """Return the codes in the style code field `value`, else one in `other_texts` or `tags`."""
     brand_key = get_brand_key(brand)
     code = value.upper()
     codes = _find_shaped_codes(brand_key, code)
@@ -60,11 +66,12 @@ def parse_style_codes(brand: str, value: str, other_texts: Iterable[str] = ()) -
         # A bare number of the right length can still be the shop's internal id.
         return StyleCodes(codes[:MAX_STYLE_CODE_COUNT], is_verified=not code.isdigit())
     for text in other_texts:
-        codes = _find_shaped_codes(brand_key, _SEASON_OR_NUMBER.sub(" ", text.upper()))
-        # Several codes in tags or a title belong to related products.
-        if len(codes) == 1:
+        if codes := _find_single_code(brand_key, text):
             return StyleCodes(codes, is_verified=True)
-    return StyleCodes((code,)) if _is_plausible_code(code) else StyleCodes()
+    # Many products can share a tag.
+    if codes := _find_single_code(brand_key, tags):
+        return StyleCodes(codes)
+    return StyleCodes((code,)) if _is_plausible_code(brand_key, code) else StyleCodes()
 
 
 def remove_style_codes(title: str, codes: Iterable[str]) -> str:
@@ -103,10 +110,19 @@ def _find_shaped_codes(brand_key: str, text: str) -> tuple[str, ...]:
     return tuple(dict.fromkeys("-".join(match.groups()) for match in matches))
 
 
-def _is_plausible_code(code: str) -> bool:
-    """A bare number is a shop's internal id, which differs per size and collides between shops."""
+def _find_single_code(brand_key: str, text: str) -> tuple[str, ...]:
+    """Several codes in one text belong to related products, and give none."""
+    codes = _find_shaped_codes(brand_key, _YEAR_OR_NUMBER.sub(" ", text.upper())) if text else ()
+    return codes if len(codes) == 1 else ()
+
+
+def _is_plausible_code(brand_key: str, code: str) -> bool:
+    """A shop's internal id, such as a bare number, differs per size and collides between shops."""
+    model_code = _MODEL_CODES.get(brand_key)
     return (
         4 <= len(code) <= MAX_STYLE_CODE_LENGTH
         and any(character in "123456789" for character in code)
         and not _NUMBER.fullmatch(code)
+        and not _INTERNAL_ID.fullmatch(code)
+        and not (model_code and model_code.fullmatch(code))
     )

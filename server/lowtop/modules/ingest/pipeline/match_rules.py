@@ -3,8 +3,8 @@
 from dataclasses import dataclass, field, replace
 from uuid import UUID, uuid4
 
-from lowtop.modules.ingest.parsing.colours import are_colours_contradictory
-from lowtop.modules.ingest.parsing.text import build_text_key
+from lowtop.modules.ingest.parsing.colours import are_colours_contradictory, are_colours_nested
+from lowtop.modules.ingest.parsing.text import build_text_key, split_words
 
 
 @dataclass(frozen=True)
@@ -85,12 +85,12 @@ class ProductMatcher:
         return product
 
     def _find_by_code(self, description: Description) -> tuple[Description, list[Candidate]]:
-        """Also return `description`, without its codes if they turn out to name only the model."""
+        """Also return `description`, without its codes if they turn out to name no colourway."""
         keys = [(description.brand_key, code) for code in sorted(description.codes)]
         products = _resolve_all([item for key in keys if (item := self.products_by_code.get(key))])
         if not description.is_verified and any(
-            are_colours_contradictory(description.colourway, product.description.colourway)
-            and not product.description.is_verified
+            not product.description.is_verified
+            and not _are_names_compatible(description, product.description)
             for product in products
         ):
             return replace(description, codes=frozenset()), []
@@ -120,6 +120,12 @@ def _can_be_same(first: Description, second: Description) -> bool:
     if first.is_verified or second.is_verified:
         return True
     return not are_colours_contradictory(first.colourway, second.colourway)
+
+
+def _are_names_compatible(first: Description, second: Description) -> bool:
+    """Whether the names support a match by an unverified code, which can be a model's or an id."""
+    has_common_word = not set(split_words(first.model)).isdisjoint(split_words(second.model))
+    return has_common_word and are_colours_nested(first.colourway, second.colourway)
 
 
 def _build_name_key(description: Description) -> str:

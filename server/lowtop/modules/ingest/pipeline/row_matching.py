@@ -1,6 +1,7 @@
 """Gives each staged row its product and size key, and rejects the rows that get none."""
 
 import json
+import re
 from typing import Any
 
 from sqlalchemy import Row
@@ -13,6 +14,9 @@ from lowtop.modules.sizes.errors import AmbiguousSizeError, InvalidSizeError
 from lowtop.modules.sizes.parser import resolve_feed_size
 from lowtop.modules.sizes.schemas import SizeSystem
 from lowtop.modules.sizes.service import load_size_charts
+
+# No US or UK shoe size is this large: the row has an EU size under the feed's usual `size_system`.
+_MISLABELLED_EU_SIZE = re.compile(r"^U[SK] (?=[3-5]\d)", re.IGNORECASE)
 
 # The row of a listing that has no product takes the product of its own barcode.
 _ROWS_WITH_CHART = """
@@ -98,11 +102,13 @@ def _resolve_label(
     if not row.size_label:
         return {"error": "The row has no size. If the feed has one, map `size` in `columns`."}
     chart_id = select_chart_id(charts, row.chart_id, row.gender)
+    is_shoe = charts.find_shoe_chart(chart_id) is not None
+    label = _MISLABELLED_EU_SIZE.sub("", row.size_label) if is_shoe else row.size_label
     try:
-        key = resolve_feed_size(charts, chart_id, row.size_label, size_system)
+        key = resolve_feed_size(charts, chart_id, label, size_system)
     except AmbiguousSizeError as error:
         message = f"{error}. Add an EU size or a barcode, or check the shop's `size_system`."
         return {"error": message, "candidates": error.candidates}
     except InvalidSizeError as error:
         return {"error": f"{error}."}
-    return {"key": key, "source_label": None if key == row.size_label else row.size_label}
+    return {"key": key, "source_label": None if key == label else label}

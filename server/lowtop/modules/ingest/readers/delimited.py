@@ -2,6 +2,7 @@
 
 import csv
 from collections.abc import Collection, Iterator
+from dataclasses import dataclass
 from itertools import islice
 from operator import itemgetter
 from typing import NamedTuple, TextIO
@@ -23,11 +24,32 @@ class _Header(NamedTuple):
     column_indexes: dict[str, list[int]]
 
 
+@dataclass
+class _LineReader:
+    stream: TextIO
+    last_line: str = ""
+    is_exhausted: bool = False
+
+    def __iter__(self) -> Iterator[str]:
+        max_length = limits.MAX_ROW_LENGTH
+        line_number = 0
+        while line := self.stream.readline(max_length + 1):
+            line_number += 1
+            if len(line) > max_length:
+                raise FeedRefusedError(
+                    f"Line {line_number} exceeds the row limit of {max_length:,} characters."
+                )
+            self.last_line = line
+            yield line
+        self.is_exhausted = True
+
+
 def read_delimited(
     stream: TextIO, column_map: ColumnMap, configured_fields: Collection[str] = ()
 ) -> Iterator[FeedRow]:
     """Yield the rows below the header. The row number is the line on which a row starts."""
-    lines = _read_lines(stream)
+    line_reader = _LineReader(stream)
+    lines = iter(line_reader)
     header = _find_header(lines, column_map, {*REQUIRED_FIELDS, *configured_fields})
     column_count = header.column_count
     indexes = header.column_indexes
@@ -40,14 +62,16 @@ def read_delimited(
 
     reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True)
     last_line_number = header.line_number
+    has_short_row = False
     try:
         for values in reader:
             row_number = last_line_number + 1
             last_line_number = header.line_number + reader.line_num
             if not any(values):
                 continue
-            if len(values) != column_count:
-                if last_line_number > row_number:
+            # `csv` reads past the end of the file only while it is inside a quote.
+            if len(values) != column_count or line_reader.is_exhausted:
+                if last_line_number > row_number or line_reader.is_exhausted:
                     raise FeedRefusedError(
                         f"The row on line {row_number} opens a quote that is not closed. "
                         "Close it, or escape it as two quotes."
@@ -59,6 +83,13 @@ def read_delimited(
                     )
                     yield MalformedRow(row_number, message, values)
                     continue
+                if 1 < len(values) < column_count:
+                    # Some exports omit empty trailing values, but not only in the last row.
+                    if not has_short_row and not line_reader.last_line.endswith(("\n", "\r")):
+                        raise FeedRefusedError(
+                            f"The feed is truncated: it ends within the row on line {row_number}."
+                        )
+                    has_short_row = True
                 values = (values + [""] * column_count)[:column_count]
             if len(delivery_indexes) > 1:
                 values[delivery_indexes[0]] = ",".join(
@@ -71,18 +102,6 @@ def read_delimited(
         raise FeedRefusedError(
             f"The row on line {last_line_number + 1} is not valid delimited text: {error}."
         ) from error
-
-
-def _read_lines(stream: TextIO) -> Iterator[str]:
-    max_length = limits.MAX_ROW_LENGTH
-    line_number = 0
-    while line := stream.readline(max_length + 1):
-        line_number += 1
-        if len(line) > max_length:
-            raise FeedRefusedError(
-                f"Line {line_number} exceeds the row limit of {max_length:,} characters."
-            )
-        yield line
 
 
 def _find_header(lines: Iterator[str], column_map: ColumnMap, required_fields: set[str]) -> _Header:

@@ -89,13 +89,21 @@ def _read_rows(content: IO[bytes], settings: ReaderSettings) -> Iterator[FeedRow
         column_map = build_column_map("google", settings.columns)
         return read_google_xml(content, column_map, None if is_utf8 else settings.encoding)
 
-    text = io.TextIOWrapper(content, "utf-8-sig" if is_utf8 else settings.encoding, newline="")
+    encoding = _detect_unicode_encoding(content) if is_utf8 else settings.encoding
+    text = io.TextIOWrapper(content, encoding, newline="")
     if settings.feed_format != "shopify":
         column_map = build_column_map(settings.feed_format, settings.columns)
         return read_delimited(text, column_map, settings.columns)
     if not settings.site_url:
         raise FeedRefusedError("A Shopify feed has no links. Set the shop's `site_url`.")
     return read_shopify(text, settings.site_url)
+
+
+def _detect_unicode_encoding(content: IO[bytes]) -> str:
+    """Excel saves "Unicode text" as UTF-16 with a byte order mark."""
+    prefix = content.read(2)
+    content.seek(0)
+    return "utf-16" if prefix in (codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE) else "utf-8-sig"
 
 
 def _is_xml(content: IO[bytes]) -> bool:

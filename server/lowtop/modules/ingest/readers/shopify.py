@@ -16,7 +16,9 @@ CHUNK_SIZE = 64 * 1024
 
 _ARRAY_START = re.compile(r'\s*(?:\{.*?"products"\s*:\s*)?\[', re.DOTALL)
 _SEPARATOR = re.compile(r"[\s,]*")
-_SIZE_OPTION = re.compile(r"size|talla|taille|taglia|pointure|gr(ö|oe)(ß|ss)e|maat|^title$", re.I)
+_SIZE_OPTION = re.compile(
+    r"size|talla|taille|taglia|pointure|gr(ö|oe)(ß|ss)e|maat|^title$|^(EU|US|UK)\b", re.I
+)
 _SIZE_SYSTEM = re.compile(r"\b(EU|US|UK)\b", re.I)
 _COLOUR_OPTION = re.compile(r"colou?r|couleur|farbe|kleur", re.I)
 _STYLE_OPTION = re.compile(r"style|mpn|sku", re.I)
@@ -36,12 +38,13 @@ def read_shopify(stream: TextIO, site_url: str) -> Iterator[FeedRow]:
         if not variants:
             yield MalformedRow(next(row_numbers), "The product has no `variants` list.", [])
             continue
-        product_row = _build_product_row(product, site_url)
-        options = _get_objects(product, "options")
+        options = _get_objects(product, "options") or [{"name": "Size"}]
         size_key, size_option_name = _find_option(options, _SIZE_OPTION)
         colour_key, _ = _find_option(options, _COLOUR_OPTION)
         style_key, _ = _find_option(options, _STYLE_OPTION)
         size_system = _SIZE_SYSTEM.search(size_option_name)
+        colours = {_get_text(variant, colour_key) for variant in variants}
+        product_row = _build_product_row(product, site_url, has_one_colour=len(colours) == 1)
         for variant in variants:
             sku = _get_text(variant, "sku")
             sku_barcode = sku if len(sku) in (12, 13) and sku.isdigit() else ""
@@ -54,6 +57,7 @@ def read_shopify(stream: TextIO, site_url: str) -> Iterator[FeedRow]:
                 price=_get_text(variant, "price"),
                 size=_get_text(variant, size_key),
                 size_system=size_system[1] if size_system else "",
+                gender=size_option_name,
                 in_stock=_get_text(variant, "available"),
                 quantity=_get_quantity(variant),
                 link=product_row.link and f"{product_row.link}?variant={_get_text(variant, 'id')}",
@@ -61,9 +65,12 @@ def read_shopify(stream: TextIO, site_url: str) -> Iterator[FeedRow]:
             )
 
 
-def _build_product_row(product: dict[str, Any], site_url: str) -> RawRow:
+def _build_product_row(product: dict[str, Any], site_url: str, *, has_one_colour: bool) -> RawRow:
+    """A style code in the description or the handle is of one colourway, not of several."""
     handle = _get_text(product, "handle")
-    description = strip_html(_get_text(product, "body_html"))
+    # A duplicated product keeps the handle of its original.
+    own_handle = handle if has_one_colour and "copy" not in handle.split("-") else ""
+    description = strip_html(_get_text(product, "body_html")) if has_one_colour else ""
     labelled_code = _LABELLED_STYLE_CODE.search(description)
     tags = product.get("tags")
     tag_text = ",".join(map(str, tags)) if isinstance(tags, list) else _get_text(product, "tags")
@@ -75,7 +82,7 @@ def _build_product_row(product: dict[str, Any], site_url: str) -> RawRow:
         brand=_get_text(product, "vendor"),
         style_code=labelled_code[1].rstrip(".") if labelled_code else "",
         product_type=_get_text(product, "product_type"),
-        tags=f"{handle},{tag_text[: limits.MAX_TEXT_LENGTH]}",
+        tags=f"{own_handle},{tag_text[: limits.MAX_TEXT_LENGTH]}",
         link=f"{site_url.rstrip('/')}/products/{path}" if handle else "",
         image=_get_text(images[0], "src") if images else "",
         group_id=_get_text(product, "id"),

@@ -3,6 +3,7 @@ import pytest
 from lowtop.modules.ingest.errors import RowRejectedError
 from lowtop.modules.ingest.parsing.categories import parse_category
 from lowtop.modules.ingest.parsing.gender import parse_gender
+from lowtop.modules.ingest.parsing.size_labels import SizeKind, parse_size_label
 from lowtop.modules.ingest.parsing.stock import Availability, parse_availability
 from lowtop.modules.ingest.parsing.text import parse_url
 from lowtop.modules.ingest.parsing.titles import parse_title
@@ -65,13 +66,52 @@ def test_gender_is_what_the_row_states(title, gender, age_group, tags, expected)
     ],
 )
 def test_category_follows_the_most_specific_word(title, product_type, category, expected):
-    assert (
-        parse_category(title, "Acme", product_type, category, "", has_letter_size=False) == expected
-    )
+    assert parse_category(title, "Acme", product_type, category, "", SizeKind.OTHER) == expected
 
 
 def test_letter_size_means_clothing_when_nothing_else_tells():
-    assert parse_category("Club", "Nike", "", "", "", has_letter_size=True) == "clothing"
+    assert parse_category("Club", "Nike", "", "", "", SizeKind.LETTER) == "clothing"
+
+
+@pytest.mark.parametrize(
+    ("brand", "title"),
+    [
+        ("Nike", "Blazer Mid '77"),
+        ("Nike", "Book 1 Haven"),
+        ("Nike", "Dunk Low Bottle Green"),
+        ("Jordan", "Air Jordan 11 Cap and Gown"),
+        ("adidas", "Top Ten Hi"),
+        ("adidas", "Jeans"),
+        ("Puma", "LaMelo Ball MB.03"),
+        ("Vans", "Old Skool Toy Story"),
+    ],
+)
+def test_shoe_model_in_a_shoe_size_outranks_other_words(brand, title):
+    assert parse_category(title, brand, "", "", "", SizeKind.SHOE) == "sneakers"
+
+
+@pytest.mark.parametrize(
+    ("brand", "title", "size"),
+    [
+        ("Nike", "Air Max Jacket", "M"),
+        ("Nike", "Air Max Tee", "8Y"),
+        ("Nike", "Air Max Socks", "38-42"),
+        ("adidas", "Superstar Track Jacket", "40"),
+        ("Gucci", "Blazer Mid Blue", "48"),
+    ],
+)
+def test_clothing_named_like_a_shoe_is_clothing(brand, title, size):
+    _, size_kind = parse_size_label(size, "")
+
+    assert parse_category(title, brand, "", "", "", size_kind) == "clothing"
+
+
+@pytest.mark.parametrize(
+    "product_type",
+    ["Running", "Schoenen", "Clothing, Shoes & Accessories", "Sneakers > Top Sellers"],
+)
+def test_shoe_size_decides_when_the_product_type_does_not(product_type):
+    assert parse_category("Daymaster", "Acme", product_type, "", "", SizeKind.SHOE) == "sneakers"
 
 
 @pytest.mark.parametrize(
@@ -84,6 +124,10 @@ def test_letter_size_means_clothing_when_nothing_else_tells():
         (("limited availability",), Availability.LOW),
         (("in stock", "", "3"), Availability.LOW),
         (("Out Of Stock",), Availability.SOLD_OUT),
+        (("nicht auf Lager",), Availability.SOLD_OUT),
+        (("Sí",), Availability.IN_STOCK),
+        (("In Stock (5)",), Availability.IN_STOCK),
+        (("2 in stock",), Availability.LOW),
         (("backorder",), Availability.SOLD_OUT),
         (("in stock", "0"), Availability.SOLD_OUT),
         (("in stock", "", "0"), Availability.SOLD_OUT),

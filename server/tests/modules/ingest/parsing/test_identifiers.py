@@ -55,10 +55,16 @@ def test_code_in_another_shape_is_unverified(brand, value):
 
 
 @pytest.mark.parametrize(
-    "value", ["101700201", "101700201.0", "101,700,201", "1.017E+08", "none", "0000-000", ""]
+    "value",
+    ["101700201", "101700201.0", "101,700,201", "1.017E+08", "none", "0000-000", "SKU-1001", ""],
 )
 def test_internal_number_or_filler_is_no_code(value):
     assert parse_style_codes("lululemon", value).codes == ()
+
+
+@pytest.mark.parametrize(("brand", "value"), [("Nike", "DD1391"), ("ASICS", "1203A520")])
+def test_code_without_its_colour_number_is_no_code(brand, value):
+    assert parse_style_codes(brand, value).codes == ()
 
 
 def test_code_is_found_in_other_texts():
@@ -69,6 +75,8 @@ def test_code_is_found_in_other_texts():
     ("brand", "text"),
     [
         ("adidas", "FW2024,new"),
+        ("adidas", "EURO2024"),
+        ("adidas", "adidas ZX8000 Aqua"),
         ("Puma", "20240706"),
         ("Nike", "CW2288-111,DD1391-100"),
         ("New Balance", "M2002R"),
@@ -121,8 +129,16 @@ def test_size_suffix_is_removed_unless_it_can_be_the_model_number(title, size, e
         ("Stone Island", "Stone Island x New Balance 574", "Stone Island"),
         ("STELLAMCCARTNEY", "Stella McCartney Elyse", "Stella McCartney"),
         ("CRAIG GREEN", "Jacket", "Craig Green"),
+        ("Yeezy", "Boost 350", "adidas"),
+        ("", "Brooks Ghost 15", "Brooks"),
+        ("Brooks Brothers", "Oxford Shirt", "Brooks Brothers"),
         ("Unbranded", "Runner", ""),
     ],
 )
 def test_brand_is_resolved(value, title, expected):
     assert resolve_brand(value, title, shop_name="Kith Europe") == expected
+
+
+@pytest.mark.parametrize(("has_shoe_size", "expected"), [(True, "Nike"), (False, "Kith")])
+def test_shoe_model_gives_the_brand_of_a_shoe(has_shoe_size, expected):
+    assert resolve_brand("Kith", "Air Force 1", "Kith", has_shoe_size=has_shoe_size) == expected

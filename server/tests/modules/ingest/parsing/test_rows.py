@@ -31,6 +31,8 @@ def parse_rows(*overrides):
         ("100", "", 10000),
         ("120", "", 10000),
         ("0.00", "", 10000),
+        (" EUR", "", 10000),
+        ("80", "/", 8000),
     ],
 )
 def test_sale_price_counts_only_while_it_is_a_reduction(sale_price, sale_period, expected):

@@ -23,6 +23,8 @@ FEED = HEADER + "Gazelle Añil,100,80,https://shop.example/1\n"
         FEED.replace(HEADER, "TITLE, Price ,Sale Price,g:link\n"),
         f"\ufeff{FEED}",
         f"sep=,\nMarch export\n\n{FEED}\n,,,\n  \n",
+        FEED.rstrip(),
+        FEED.encode("utf-16"),
         gzip.compress(FEED.encode(), mtime=0),
     ],
 )
@@ -63,6 +65,10 @@ def test_encoding_setting_is_used(read_content, encoding):
     assert read_content(FEED.encode(encoding), encoding=encoding)[0].title == "Gazelle Añil"
 
 
+def test_export_that_omits_empty_trailing_values_is_not_truncated(read_content):
+    assert len(read_content("title,link,price,sale_price\nSamba,a,100\nGazelle,b,90")) == 2
+
+
 def test_row_with_surplus_values_is_malformed(read_content):
     [row] = read_content(HEADER + "Samba,119,95,,https://shop.example/1\n")
 
@@ -76,10 +82,12 @@ def test_row_with_surplus_values_is_malformed(read_content):
         ("\n\n", "empty"),
         ("title,cost,link\nSamba,1,a\n", "no column 'price'.*`columns`"),
         (FEED.encode("cp1252"), "`encoding`"),
-        (FEED.encode("utf-16"), "`encoding`"),
+        (FEED.encode("utf-16-le"), "`encoding`"),
         (gzip.compress(FEED.encode(), mtime=0)[:-12], "truncated"),
         (b"PK\x03\x04", "ZIP"),
         (HEADER + '"Samba,1,,a\nGazelle,1,,b\n', "line 2 opens a quote"),
+        (HEADER + 'Samba,1,,"a\nGazelle,1,,b\n', "line 2 opens a quote"),
+        (FEED + "Samba,12", "truncated.*line 3"),
     ],
 )
 def test_unusable_file_is_refused_with_its_cause(read_content, content, expected):

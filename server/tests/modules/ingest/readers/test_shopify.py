@@ -31,6 +31,13 @@ def test_options_are_found_by_name(read_products):
     assert (row.colourway, row.size, row.size_system) == ("Sail", "9", "UK")
 
 
+@pytest.mark.parametrize("options", [[{"name": "US"}], None])
+def test_only_option_is_the_size(read_products, options):
+    product = PRODUCT | {"options": options, "variants": [VARIANT | {"option1": "9"}]}
+
+    assert read_products(product)[0].size == "9"
+
+
 def test_link_is_built_from_the_handle(read_products):
     assert read_products(PRODUCT)[0].link == "https://shop.example/products/jordan-1?variant=7"
 
