@@ -20,7 +20,7 @@ import { useOnboardingStore } from './onboardingStore';
 import { useBrandNames } from './useBrandNames';
 import { useOnboarding } from './useOnboarding';
 
-/** Below it, the options of a step fit without scrolling only in their smaller layout. */
+/** At the default text size. Below it, a step's options fit only in their smaller layout. */
 const TALL_SCREEN_HEIGHT = 720;
 
 export function OnboardingScreen() {
@@ -31,7 +31,8 @@ export function OnboardingScreen() {
     useOnboarding();
   // Requested as soon as there is a category, so that the list is final when its step opens.
   const brandNames = useBrandNames(category);
-  const isTall = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= TALL_SCREEN_HEIGHT;
   const title = t(`${step}.title`);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
