@@ -130,7 +130,12 @@ function SheetModal({
       onDismiss={handleDismiss}
     >
       {height === 'full' ? (
-        <View aria-hidden={!isOpen} style={[styles.content, styles.fullContent]} testID={testID}>
+        <View
+          collapsable={false}
+          aria-hidden={!isOpen}
+          style={[styles.content, styles.fullContent]}
+          testID={testID}
+        >
           {content}
         </View>
       ) : (

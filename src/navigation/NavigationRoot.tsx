@@ -39,7 +39,8 @@ export function NavigationRoot() {
       }}
     >
       <BottomSheetModalProvider>
-        <View style={styles.screens} aria-hidden={isSheetOpen}>
+        {/* A flattened view becomes native when it is hidden, which re-parents the native stack. */}
+        <View collapsable={false} style={styles.screens} aria-hidden={isSheetOpen}>
           <StackNavigator />
         </View>
         <DeepLinkEffects rootRouteName={rootRouteName} />
