@@ -5,7 +5,7 @@ import { buildAccount } from './authFixtures';
 import { createFakeServices, type FakeServices } from '../dev/fakes/createFakeServices';
 import type { PreviewConfig } from '../dev/previewConfig';
 
-export const TEST_NOW = '2027-01-11T11:00:00Z';
+const TEST_NOW = '2027-01-11T11:00:00Z';
 
 export interface LaunchOptions extends PreviewConfig {
   /** Starts signed in. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBrandCaption } from '@/i18n/useBrandCaption';
 import type { Schemas } from '@/services/api/types';
 import { radius, spacing } from '@/theme/tokens';
 import { getProductName } from '@/utils/getProductName';
@@ -27,6 +28,7 @@ interface ProductRowProps {
 /** A product's picture and name, for the inside of a list's card. */
 export function ProductRow({ product, size, detail, prices }: ProductRowProps) {
   const isNarrow = useIsNarrow();
+  const brand = useBrandCaption()(product);
   return (
     <View style={styles.row}>
       <ProductImage
@@ -35,8 +37,8 @@ export function ProductRow({ product, size, detail, prices }: ProductRowProps) {
         style={isNarrow ? NARROW_IMAGE_SIZE : IMAGE_SIZE}
       />
       <View style={styles.texts}>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {size ? `${product.brand} · ${size}` : product.brand}
+        <Text variant="caption" color="textSecondary">
+          {size ? `${brand} · ${size}` : brand}
         </Text>
         <Text variant="bodyStrong" numberOfLines={3} style={styles.name}>
           {getProductName(product)}

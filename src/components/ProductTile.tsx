@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useBrandCaption } from '@/i18n/useBrandCaption';
 import { useFormat } from '@/i18n/useFormat';
 import type { Schemas } from '@/services/api/types';
 import { radius, spacing } from '@/theme/tokens';
@@ -25,6 +26,7 @@ interface ProductTileProps {
 export function ProductTile({ product, caption, onPress, style }: ProductTileProps) {
   const { t } = useTranslation();
   const { formatOfferPrice } = useFormat();
+  const brand = useBrandCaption()(product);
   const { bestOffer } = product;
 
   return (
@@ -32,7 +34,7 @@ export function ProductTile({ product, caption, onPress, style }: ProductTilePro
       <ProductImage url={product.imageUrl} category={product.category} style={styles.image} />
       <View style={styles.texts}>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {caption ? `${caption} · ${product.brand}` : product.brand}
+          {caption ? `${caption} · ${brand}` : brand}
         </Text>
         <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {getProductName(product)}

@@ -15,7 +15,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, trailing, style }: SectionHeaderProps) {
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, !trailing && styles.wrappingHeader, style]}>
       <Text variant="section" role="heading" style={styles.text}>
         {title}
       </Text>
@@ -32,10 +32,11 @@ export function SectionHeader({ title, detail, trailing, style }: SectionHeaderP
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  // A long title pushes a detail to the next line, and wraps beside an action.
+  wrappingHeader: { flexWrap: 'wrap' },
   text: { flexShrink: 1 },
 });

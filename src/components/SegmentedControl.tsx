@@ -35,7 +35,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'text' : 'textSecondary'} align="center">
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'text' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {option.label}
             </Text>
           </PressableScale>

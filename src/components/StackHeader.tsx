@@ -24,7 +24,13 @@ export function StackHeader({ title, trailing, onBack }: StackHeaderProps) {
       <IconButton icon="chevron-back" label={t('back')} onPress={onBack ?? navigation.goBack} />
       <View style={styles.title}>
         {title && (
-          <Text variant="subtitle" role="heading" align="center" numberOfLines={2}>
+          <Text
+            variant="subtitle"
+            role="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
         )}

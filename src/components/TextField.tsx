@@ -1,6 +1,7 @@
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
+import { useVoiceOverAnnouncement } from '@/utils/useVoiceOverAnnouncement';
 
 import { InputFrame } from './InputFrame';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, hint, error, ...props }: TextFieldProps) {
+  useVoiceOverAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label" aria-hidden>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { PressableScale } from '@/components/PressableScale';
@@ -11,6 +11,8 @@ import { radius, spacing } from '@/theme/tokens';
 import type { TabParamList } from './routes';
 
 const CENTRE_OVERHANG = 16;
+/** The width that five labels need at the default text size. */
+const MIN_BAR_WIDTH = 320;
 
 const tabIcons = {
   Home: 'pricetag',
@@ -44,6 +46,7 @@ function TabIcon({ name, isFocused }: { name: keyof TabParamList; isFocused: boo
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxLabelScale = Math.max(useWindowDimensions().width / MIN_BAR_WIDTH, 1);
 
   return (
     <View
@@ -68,16 +71,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={t(`tabs.${name}`)}
             aria-selected={isFocused}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(`tabs.${name}`)}
             onPress={selectTab}
             style={styles.tab}
           >
             <TabIcon name={name} isFocused={isFocused} />
+            {/* Labels grow only as far as they fit. iOS also enlarges one on a long press. */}
             <Text
               variant="tab"
               color={isFocused ? 'accent' : 'textSecondary'}
               numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxLabelScale}
             >
               {t(`tabs.${name}`)}
             </Text>

@@ -19,7 +19,12 @@ export function PriceChangeBadge({
   const isLower = changeCents < 0;
   const amount = formatMoney(Math.abs(changeCents), currency);
   return (
-    <View role="img" aria-label={t(isLower ? 'lowerBy' : 'higherBy', { amount })}>
+    // A flattened view would lose its label, and the row would be read without the direction.
+    <View
+      collapsable={false}
+      role="img"
+      aria-label={t(isLower ? 'lowerBy' : 'higherBy', { amount })}
+    >
       <Badge
         label={amount}
         tone={isLower ? 'success' : 'neutral'}

@@ -9,6 +9,7 @@ import { ProductImage } from '@/components/ProductImage';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { formatSize } from '@/features/sizes/formatSize';
+import { useBrandCaption } from '@/i18n/useBrandCaption';
 import { useFormat } from '@/i18n/useFormat';
 import { useOpenProduct } from '@/navigation/useOpenProduct';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -30,22 +31,13 @@ interface SavedItemRowProps {
   onRemove: () => void;
 }
 
-function useItemDescription({
-  size,
-  savedPriceCents,
-  savedShopPrice,
-  savedAt,
-  currency,
-}: SavedItem) {
+function useSavedPriceText({ savedPriceCents, savedShopPrice, savedAt, currency }: SavedItem) {
   const { t } = useTranslation('saved');
   const { formatDate, formatMoney } = useFormat();
-  const sizeSystem = usePreferencesStore((preferences) => preferences.sizeSystem);
   const isApproximate = savedShopPrice?.currency !== currency;
-  const savedText =
-    savedPriceCents === null
-      ? t('savedOn', { date: formatDate(savedAt) })
-      : t('savedAt', { price: formatMoney(savedPriceCents, currency, { isApproximate }) });
-  return size ? `${formatSize(size, sizeSystem)} · ${savedText}` : savedText;
+  return savedPriceCents === null
+    ? t('savedOn', { date: formatDate(savedAt) })
+    : t('savedAt', { price: formatMoney(savedPriceCents, currency, { isApproximate }) });
 }
 
 function CurrentPrice({ item: { bestOffer, priceChangeCents, currency } }: { item: SavedItem }) {
@@ -66,9 +58,11 @@ export function SavedItemRow({ item, isEditing, onRemove }: SavedItemRowProps) {
   const { t } = useTranslation('saved');
   const styles = useStyles();
   const openProduct = useOpenProduct();
-  const description = useItemDescription(item);
+  const savedPriceText = useSavedPriceText(item);
+  const sizeSystem = usePreferencesStore((preferences) => preferences.sizeSystem);
   const isNarrow = useIsNarrow();
-  const { product } = item;
+  const { product, size } = item;
+  const brand = useBrandCaption()(product);
   const name = getProductName(product);
   const removeButton = (
     <IconButton
@@ -95,17 +89,20 @@ export function SavedItemRow({ item, isEditing, onRemove }: SavedItemRowProps) {
     >
       <PressableScale
         pressedScale={0.99}
-        onPress={() => openProduct(product, item.size?.key)}
+        onPress={() => openProduct(product, size?.key)}
         style={styles.row}
         testID="saved-item"
       >
         <ProductImage url={product.imageUrl} category={product.category} style={IMAGE_SIZE} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary">
+            {size ? `${brand} · ${formatSize(size, sizeSystem)}` : brand}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={3}>
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {description}
+            {savedPriceText}
           </Text>
           {isNarrow && !isEditing && (
             <View style={styles.priceLine}>

@@ -19,8 +19,14 @@ import { Viewfinder } from './Viewfinder';
 // iOS reports UPC-A as `ean13` and Android as `upc_a`, so the reported type is ignored.
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'upc_a'] };
 
+interface CameraAreaProps {
+  /** Whether the panel below shows a lookup, which then replaces the aiming hint. */
+  hasLookup: boolean;
+  onScan: (code: string) => void;
+}
+
 /** Mount it only while its screen is focused: a phone runs one camera preview at a time. */
-export function CameraArea({ onScan }: { onScan: (code: string) => void }) {
+export function CameraArea({ hasLookup, onScan }: CameraAreaProps) {
   const { t } = useTranslation(['scanner', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -53,7 +59,7 @@ export function CameraArea({ onScan }: { onScan: (code: string) => void }) {
           onPress={navigation.goBack}
         />
         <View style={styles.title}>
-          <Text variant="subtitle" role="heading" align="center">
+          <Text variant="subtitle" role="heading" align="center" maxFontSizeMultiplier={1.15}>
             {t('title')}
           </Text>
         </View>
@@ -68,7 +74,7 @@ export function CameraArea({ onScan }: { onScan: (code: string) => void }) {
           <View style={styles.spacer} />
         )}
       </View>
-      {isScanning && <Viewfinder />}
+      {isScanning && <Viewfinder hasHint={!hasLookup} />}
       {hasMountError && (
         <CameraUnavailable reason="mountError" onResolve={() => setHasMountError(false)} />
       )}
@@ -95,7 +101,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   title: {
     flexShrink: 1,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.scrim,

@@ -11,6 +11,7 @@ import { getFailureKind } from '@/services/api/ApiError';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius, spacing } from '@/theme/tokens';
+import { useVoiceOverAnnouncement } from '@/utils/useVoiceOverAnnouncement';
 
 import type { LookupState } from './useBarcodeLookup';
 
@@ -101,6 +102,7 @@ export function LookupPanel(props: LookupPanelProps) {
   const { colors } = useTheme();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.gutter);
   const { icon, title, message, actions } = usePanelContent(props);
+  useVoiceOverAnnouncement(props.state.type === 'idle' ? undefined : `${title}. ${message}`);
 
   return (
     <ScrollView

@@ -22,7 +22,12 @@ export function ScannerScreen({ navigation }: StackScreenProps<'Scanner'>) {
   return (
     <View style={styles.screen}>
       <ThemeProvider name="dark">
-        {isFocused && <CameraArea onScan={(code) => !isTyping && lookup.handleScan(code)} />}
+        {isFocused && (
+          <CameraArea
+            hasLookup={lookup.state.type !== 'idle'}
+            onScan={(code) => !isTyping && lookup.handleScan(code)}
+          />
+        )}
         <LookupPanel
           state={lookup.state}
           onTypeCode={() => setIsTyping(true)}

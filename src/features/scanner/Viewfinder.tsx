@@ -24,7 +24,7 @@ const CORNERS = [
   { bottom: 0, left: 0, transform: [{ rotate: '270deg' }] },
 ];
 
-export function Viewfinder() {
+export function Viewfinder({ hasHint }: { hasHint: boolean }) {
   const { t } = useTranslation('scanner');
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
@@ -44,11 +44,13 @@ export function Viewfinder() {
         ))}
         <Animated.View style={[styles.sweepLine, sweepStyle]} />
       </View>
-      <View style={styles.hint}>
-        <Text variant="label" align="center">
-          {t('hint')}
-        </Text>
-      </View>
+      {hasHint && (
+        <View style={styles.hint}>
+          <Text variant="label" align="center">
+            {t('hint')}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -60,8 +62,16 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
   },
-  frame: { width: 280, maxWidth: '92%', height: FRAME_HEIGHT, justifyContent: 'center' },
+  frame: {
+    width: 280,
+    maxWidth: '92%',
+    height: FRAME_HEIGHT,
+    flexShrink: 1,
+    overflow: 'hidden',
+    justifyContent: 'center',
+  },
   corner: {
     position: 'absolute',
     width: 42,
