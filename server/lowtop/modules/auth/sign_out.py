@@ -44,7 +44,7 @@ def create_device_copy(session: Session, account: User, device_id: UUID, now: da
     preferences = {name: getattr(account, name) for name in Preferences.model_fields}
     # An anonymous user has no address.
     preferences["channel"] = Channel.PUSH
-    device_user = session.scalar(
+    device_user: User | None = session.scalar(
         insert(User)
         .values(device_id_hash=hash_device_id(device_id), created_at=now, **preferences)
         .on_conflict_do_nothing()

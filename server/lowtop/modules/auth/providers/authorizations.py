@@ -90,7 +90,7 @@ def redeem_code(
     session: Session, code: str, code_verifier: str, now: datetime
 ) -> AuthorizationCode:
     challenge = urlsafe_b64encode(sha256(code_verifier.encode()).digest()).rstrip(b"=").decode()
-    authorization = session.scalar(
+    authorization: AuthorizationCode | None = session.scalar(
         delete(AuthorizationCode)
         .where(
             AuthorizationCode.code_hash == hash_token(code),
