@@ -70,6 +70,17 @@ def test_ingest_order_does_not_matter(feeds, ingest_shops, rows):
     assert (product.model, product.colourway, product.style_code, product.shop_count) == expected
 
 
+@pytest.mark.parametrize("shop_indexes", [(0, 1), (1, 0)])
+def test_brands_code_joins_sizes_that_have_a_shops_own_codes(feeds, factory, shop_indexes):
+    rows = [build_row(gtin=BARCODE), build_row(gtin=OTHER_BARCODE, size="43")]
+    rows_by_shop = [rows, [row | {"mpn": f"KB-70{index}"} for index, row in enumerate(rows)]]
+
+    for index in shop_indexes:
+        feeds.ingest(factory.create_shop(), *rows_by_shop[index])
+
+    assert (feeds.get_product().style_code, feeds.get_product().shop_count) == ("CW2288-111", 2)
+
+
 def test_row_with_two_codes_joins_their_products(feeds, ingest_shops):
     ingest_shops(build_row(mpn="315122-111"), build_row(), build_row(mpn="315122-111/CW2288-111"))
 

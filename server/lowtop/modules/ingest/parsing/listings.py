@@ -10,7 +10,7 @@ from lowtop.modules.ingest.errors import IssueCode, RowRejectedError, quote_valu
 from lowtop.modules.ingest.parsing.brands import resolve_brand
 from lowtop.modules.ingest.parsing.categories import parse_category
 from lowtop.modules.ingest.parsing.gender import parse_gender
-from lowtop.modules.ingest.parsing.size_labels import SizeKind
+from lowtop.modules.ingest.parsing.size_labels import SizeKind, remove_size_labels
 from lowtop.modules.ingest.parsing.style_codes import parse_style_codes, remove_style_codes
 from lowtop.modules.ingest.parsing.text import clean_text, parse_url
 from lowtop.modules.ingest.parsing.titles import parse_title
@@ -74,6 +74,7 @@ def parse_listing(
         parsed_gender = parse_gender(
             title, clean_text(gender), clean_text(age_group), product_type, tags, category
         )
+    title = remove_size_labels(title)
     # The first tag of a Shopify row is its handle, which outranks the other tags.
     handle, _, other_tags = tags.partition(",")
     codes, is_verified = parse_style_codes(

@@ -14,6 +14,9 @@ MAX_SHOE_SIZE = 55
 
 _BARE_NUMBER = re.compile(r"\d[\d .,/½⅓⅔]*")
 _NUMBER_RANGE = re.compile(r"\d\d ?[-/] ?\d\d")
+_TRAILING_SIZE_LABELS = re.compile(
+    r"(?:[ ,|/(–-]{1,3}(?:[Ss]ize )?(?:EUR?|US|UK) ?[MW]? ?\d\d?(?:[.,]5| [12]/3)?[YC]?\)?){1,3}$"
+)
 
 
 class SizeKind(IntEnum):
@@ -36,6 +39,11 @@ def parse_size_label(size: str, size_system: str) -> tuple[str, SizeKind]:
     if _BARE_NUMBER.fullmatch(label):
         label = f"{clean_text(size_system)} {label}".strip()[: limits.MAX_SIZE_LABEL_LENGTH]
     return label, kind
+
+
+def remove_size_labels(title: str) -> str:
+    """Remove trailing sizes that name their system, as in `Cortez (UK 7.5 / EU 42)`."""
+    return _TRAILING_SIZE_LABELS.sub("", title) if title.rstrip(")YC")[-1:].isdigit() else title
 
 
 def _classify_label(label: str) -> SizeKind:

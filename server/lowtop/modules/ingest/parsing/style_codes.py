@@ -91,6 +91,9 @@ def remove_size_suffix(value: str, size: str, *, is_title: bool = False) -> str:
     """
     if not value or not size:
         return value
+    if is_title:
+        # Shopify appends a variant's options: `Vomero 5 - 42 / Black`.
+        value = value.replace(f" - {size} / ", " - ")
     text = value.rstrip(") ")
     if text[-len(size) :].replace(",", ".").upper() != size.replace(",", ".").upper():
         return value

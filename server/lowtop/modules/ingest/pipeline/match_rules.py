@@ -61,11 +61,13 @@ class ProductMatcher:
         if not code_products:
             if evidence.has_repeated_size and not description.codes:
                 return None
-            if not linked_products and sum(map(_has_code, barcode_products)) > 1:
+            # A verified code overrules the codes that a shop made up, such as one per size.
+            is_distinct = _is_verified if description.is_verified else _has_code
+            if not linked_products and sum(map(is_distinct, barcode_products)) > 1:
                 return None
         candidates = list(dict.fromkeys([*code_products, *linked_products, *barcode_products]))
         if candidates:
-            product = max(candidates, key=_has_code)
+            product = max(candidates, key=lambda item: (_is_verified(item), _has_code(item)))
         elif evidence.has_price:
             product = Candidate(uuid4(), description)
             self.new_products.append(product)
@@ -134,6 +136,10 @@ def _build_name_key(description: Description) -> str:
 
 def _has_code(product: Candidate) -> bool:
     return bool(product.description.codes)
+
+
+def _is_verified(product: Candidate) -> bool:
+    return product.description.is_verified
 
 
 def _resolve_all(products: list[Candidate]) -> list[Candidate]:

@@ -42,11 +42,7 @@ def merge_staged_feed(context: RunContext, row_count: int, baseline_count: int) 
         merge_barcodes(context)
         find_size_updates(context, has_rejected_rows=rejected_count > 0)
         report.quarantined_count = quarantine_implausible_prices(context)
-        batch = offers.create_batch(
-            context,
-            is_first_ingest=shop.last_success_at is None,
-            is_recovery=shop.fresh_until is not None and shop.fresh_until <= context.now,
-        )
+        batch = offers.create_batch(context, is_first_ingest=shop.last_success_at is None)
         report.changed_count = offers.apply_size_updates(context, batch)
         offers.update_offer_details(context)
     _delete_products_without_offers(context, new_product_ids)

@@ -70,13 +70,9 @@ _SET_RELEASE_DATES = """
 """
 
 
-def create_batch(
-    context: RunContext, *, is_first_ingest: bool = False, is_recovery: bool = False
-) -> ChangeBatch:
+def create_batch(context: RunContext, *, is_first_ingest: bool = False) -> ChangeBatch:
     result = context.execute("SELECT nextval(pg_get_serial_sequence('offer_size_changes', 'id'))")
-    return ChangeBatch(
-        result.scalar_one(), context.shop.id, context.now, is_first_ingest, is_recovery
-    )
+    return ChangeBatch(result.scalar_one(), context.shop.id, context.now, is_first_ingest)
 
 
 def apply_size_updates(context: RunContext, batch: ChangeBatch) -> int:

@@ -87,6 +87,24 @@ def test_sizes_in_title_and_code_do_not_split_a_listing():
     assert len(chunk.listings) == 1
 
 
+@pytest.mark.parametrize(
+    "titles",
+    [
+        ("Cortez - UK 7.5 / EU 42", "Cortez - UK 8.5 / EU 43"),
+        ("Cortez (US 8.5)", "Cortez (US 9.5)"),
+        ("Cortez - 42 / Black", "Cortez - 43 / Black"),
+    ],
+)
+def test_other_spellings_of_the_size_in_a_title_do_not_split_a_listing(titles):
+    chunk = parse_rows({"title": titles[0], "size": "42"}, {"title": titles[1], "size": "43"})
+
+    assert len(chunk.listings) == 1
+
+
+def test_price_in_full_width_digits_is_read():
+    assert parse_rows({"price": "\uff11\uff12\uff10"}).rows[0].price_cents == 12000
+
+
 def test_size_system_column_qualifies_a_bare_number():
     assert parse_rows({"size": "9", "size_system": "UK"}).rows[0].size_label == "UK 9"
 
