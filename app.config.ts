@@ -7,7 +7,7 @@ const CAMERA_USAGE = 'Lowtop uses the camera to read the barcode on a shoe box.'
 const API_URL = process.env.EXPO_PUBLIC_API_URL;
 
 // Without it a release would build, and then stop at launch.
-const { EAS_BUILD_PROFILE } = process.env;
+const EAS_BUILD_PROFILE = process.env.EAS_BUILD_PROFILE;
 if (!API_URL && EAS_BUILD_PROFILE && EAS_BUILD_PROFILE !== 'development') {
   throw new Error(`EXPO_PUBLIC_API_URL is not set for the build profile "${EAS_BUILD_PROFILE}"`);
 }
