@@ -91,7 +91,6 @@ class Factory:
                 shop_id=shop.id,
                 occurred_at=now,
                 is_first_ingest=shop.last_success_at is None,
-                is_recovery=shop.fresh_until is not None and shop.fresh_until <= now,
             )
             record_feed_success(shop, now)
             offer = session.scalar(select(Offer).filter_by(product_id=product.id, shop_id=shop.id))

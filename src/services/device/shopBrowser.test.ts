@@ -1,5 +1,6 @@
-import { setAppState } from '@test/phone';
 import { openBrowserAsync, type WebBrowserResult } from 'expo-web-browser';
+
+import { setAppState } from '@test/phone';
 
 import { shopBrowser } from './shopBrowser';
 

@@ -11,5 +11,3 @@ class ChangeBatch:
     occurred_at: datetime
     # The shop had no successful ingest before this one.
     is_first_ingest: bool = False
-    # The shop was stale until this ingest.
-    is_recovery: bool = False
