@@ -54,7 +54,7 @@ export function usePendingEmailChoice(): void {
   useBackgroundSync(['pendingEmailChoice', email, choice], async () => {
     if (!choice || !email) return;
     if (clock.now().getTime() < choice.expiresAt) {
-      // An account's first synchronisation would overwrite a preference that changed before it.
+      // Take the account's preferences first, so that the channel below is a change to them.
       await flushPreferences();
       if (choice.alert) await saveAlert({ ...choice.alert, channel: 'email' });
       updatePreferences({ channel: 'email' });
