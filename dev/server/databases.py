@@ -44,6 +44,10 @@ def rename_database(connection: Connection, name: str, new_name: str) -> None:
 
 
 def drop_database(connection: Connection, name: str) -> None:
+    # WITH (FORCE) is refused while an autovacuum worker, which this role cannot end, is connected.
     connection.execute(
-        sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name))
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = %s AND usename = current_user",
+        [name],
     )
+    connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))

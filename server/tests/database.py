@@ -29,7 +29,13 @@ def create_temporary_database() -> Iterator[str]:
             migrate_database(url)
             yield url
         finally:
-            connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
+            # WITH (FORCE) is refused while an autovacuum worker is connected.
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = %s AND usename = current_user",
+                [name],
+            )
+            connection.execute(f"DROP DATABASE {name}")
 
 
 def clear_tables(session: Session) -> None:

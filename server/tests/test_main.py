@@ -26,6 +26,7 @@ def test_dropped_connection_gives_503_and_then_recovers(client, session):
         text(
             "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
             " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+            " AND usename = current_user"
         )
     )
 
