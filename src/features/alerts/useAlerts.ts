@@ -57,6 +57,9 @@ export function useAlertOptions(productId: string, sizeKey: string | null, isEna
       }),
     enabled: isEnabled,
     staleTime: 0,
+    // By default only a change in a property that was already read renders again. The sheet's
+    // content mounts late, so it would miss an error that arrives before it first reads `error`.
+    notifyOnChangeProps: 'all',
   });
 }
 
