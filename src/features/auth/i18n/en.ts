@@ -2,7 +2,7 @@ export const en = {
   signIn: {
     title: 'Keep your list on every phone',
     message: 'Sign in and your saved products, alerts and size follow you. No password.',
-    alertTitle: 'Get your alerts by e-mail',
+    alertTitle: 'Get alerts by e-mail',
     alertMessage: "Confirm your address and we'll send them there. No password.",
     email: 'E-mail address',
     emailPlaceholder: 'you@example.com',
